@@ -1,0 +1,45 @@
+/**
+ * Everything starts granted. Controls: `setStatus`, `setPromptResult`,
+ * `requestedNames`, `getSettingsOpenCount`. Names are `camera`, `microphone`,
+ * `location` and `notifications`.
+ */
+export const createFakePermissions = () => {
+  const statuses = {};
+  const promptResults = {};
+  const requestedNames = [];
+  let settingsOpenCount = 0;
+
+  const getStatus = name => statuses[name] ?? 'granted';
+
+  const requestStatus = async name => {
+    requestedNames.push(name);
+    if (['denied', 'approximate'].includes(getStatus(name))) {
+      statuses[name] = promptResults[name] ?? 'granted';
+    }
+    return getStatus(name);
+  };
+
+  return {
+    checkCamera: async () => getStatus('camera'),
+    requestCamera: () => requestStatus('camera'),
+    checkMicrophone: async () => getStatus('microphone'),
+    requestMicrophone: () => requestStatus('microphone'),
+    checkLocation: async () => getStatus('location'),
+    requestLocation: () => requestStatus('location'),
+    requestNotifications: () => requestStatus('notifications'),
+    openSettings: async () => {
+      settingsOpenCount += 1;
+    },
+
+    requestedNames,
+    getStatus,
+    setStatus: (name, status) => {
+      statuses[name] = status;
+    },
+    /** Sets the status that the user chooses at the system prompt. */
+    setPromptResult: (name, status) => {
+      promptResults[name] = status;
+    },
+    getSettingsOpenCount: () => settingsOpenCount,
+  };
+};
