@@ -1,0 +1,46 @@
+import {agendaApi} from '@api/agenda';
+import {profileApi} from '@api/profile';
+import {startQueryCache} from './queryCache';
+import {connectQueue} from './queue/connectQueue';
+import {loadOfflineQueue} from './queue/offlineQueue';
+
+/** Kept current and cached whichever screen is open, because offline work needs them. */
+const OFFLINE_QUERIES_BY_ROLE = {
+  owner: () => [],
+  staff: () => [
+    agendaApi.endpoints.getAgenda.initiate(),
+    agendaApi.endpoints.getCurrentShift.initiate(),
+  ],
+};
+
+const subscribeToOfflineQueries = ({store}, role) => {
+  const subscriptions = [
+    profileApi.endpoints.getProfile.initiate(),
+    ...OFFLINE_QUERIES_BY_ROLE[role](),
+  ].map(store.dispatch);
+  return () => subscriptions.forEach(query => query.unsubscribe());
+};
+
+/**
+ * Starts everything that runs while a user is signed in.
+ *
+ * @param {import('../runtime').Runtime} runtime
+ * @param {import('@api/schema').Profile['user']} user
+ */
+export const startUserRuntime = async (runtime, user) => {
+  const queue = await loadOfflineQueue(user.id, runtime);
+  const queryCache = await startQueryCache(runtime, user.id);
+  const stopFunctions = [
+    queue.stop,
+    queryCache.stop,
+    subscribeToOfflineQueries(runtime, user.role),
+    connectQueue(runtime, queue, queryCache),
+  ];
+  await queue.start();
+
+  return {
+    userId: user.id,
+    queue,
+    stop: () => Promise.all(stopFunctions.map(stop => stop())),
+  };
+};
