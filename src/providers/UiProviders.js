@@ -1,6 +1,7 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {useEffect, useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -37,7 +38,10 @@ const UiProviders = ({initialMetrics = initialWindowMetrics, children}) => {
         <I18nextProvider i18n={i18n}>
           <ThemeProvider storage={keyValueStorage} logger={logger}>
             <ToastProvider>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              {/* An open sheet hides its siblings from screen readers; the toast is not one. */}
+              <View style={styles.content}>
+                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              </View>
             </ToastProvider>
           </ThemeProvider>
         </I18nextProvider>
@@ -45,5 +49,7 @@ const UiProviders = ({initialMetrics = initialWindowMetrics, children}) => {
     </GestureHandlerRootView>
   );
 };
+
+const styles = StyleSheet.create({content: {flex: 1}});
 
 export default UiProviders;
