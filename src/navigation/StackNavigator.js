@@ -1,0 +1,16 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {headerShown: false};
+
+/** @param {{screens: Record<string, import('react').ComponentType>}} props The first screen is the initial route. */
+const StackNavigator = ({screens}) => (
+  <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    {Object.entries(screens).map(([name, component]) => (
+      <Stack.Screen key={name} name={name} component={component} />
+    ))}
+  </Stack.Navigator>
+);
+
+export default StackNavigator;

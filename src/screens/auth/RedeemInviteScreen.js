@@ -1,0 +1,3 @@
+const RedeemInviteScreen = () => null;
+
+export default RedeemInviteScreen;

@@ -1,0 +1,3 @@
+const BusinessDetailsScreen = () => null;
+
+export default BusinessDetailsScreen;

@@ -1,0 +1,3 @@
+const CustomerDetailScreen = () => null;
+
+export default CustomerDetailScreen;

@@ -1,0 +1,3 @@
+const CustomerEditorScreen = () => null;
+
+export default CustomerEditorScreen;

@@ -1,0 +1,3 @@
+const CustomersScreen = () => null;
+
+export default CustomersScreen;

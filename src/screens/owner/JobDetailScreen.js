@@ -1,0 +1,3 @@
+const JobDetailScreen = () => null;
+
+export default JobDetailScreen;

@@ -1,0 +1,3 @@
+const JobEditorScreen = () => null;
+
+export default JobEditorScreen;

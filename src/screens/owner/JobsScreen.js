@@ -1,0 +1,3 @@
+const JobsScreen = () => null;
+
+export default JobsScreen;

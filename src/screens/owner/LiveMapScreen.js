@@ -1,0 +1,3 @@
+const LiveMapScreen = () => null;
+
+export default LiveMapScreen;

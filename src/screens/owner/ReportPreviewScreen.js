@@ -1,0 +1,3 @@
+const ReportPreviewScreen = () => null;
+
+export default ReportPreviewScreen;

@@ -1,0 +1,3 @@
+const ShiftEditorScreen = () => null;
+
+export default ShiftEditorScreen;

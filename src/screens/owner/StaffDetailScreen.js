@@ -1,0 +1,3 @@
+const StaffDetailScreen = () => null;
+
+export default StaffDetailScreen;

@@ -1,0 +1,3 @@
+const StaffScreen = () => null;
+
+export default StaffScreen;

@@ -1,0 +1,3 @@
+const TeamHoursScreen = () => null;
+
+export default TeamHoursScreen;

@@ -1,0 +1,3 @@
+const ChangePasswordScreen = () => null;
+
+export default ChangePasswordScreen;

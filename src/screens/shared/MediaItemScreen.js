@@ -1,0 +1,3 @@
+const MediaItemScreen = () => null;
+
+export default MediaItemScreen;

@@ -1,0 +1,3 @@
+const ShiftDetailScreen = () => null;
+
+export default ShiftDetailScreen;

@@ -1,0 +1,3 @@
+const UploadsScreen = () => null;
+
+export default UploadsScreen;

@@ -1,0 +1,3 @@
+const JobRunScreen = () => null;
+
+export default JobRunScreen;

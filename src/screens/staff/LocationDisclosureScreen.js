@@ -1,0 +1,3 @@
+const LocationDisclosureScreen = () => null;
+
+export default LocationDisclosureScreen;

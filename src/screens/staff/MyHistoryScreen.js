@@ -1,0 +1,3 @@
+const MyHistoryScreen = () => null;
+
+export default MyHistoryScreen;

@@ -1,0 +1,3 @@
+const MyJobsScreen = () => null;
+
+export default MyJobsScreen;

@@ -1,0 +1,3 @@
+const ShiftBanner = () => null;
+
+export default ShiftBanner;
