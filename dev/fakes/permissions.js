@@ -2,19 +2,23 @@
  * Everything starts granted. Controls: `setStatus`, `setPromptResult`,
  * `requestedNames`, `getSettingsOpenCount`. Names are `camera`, `microphone`,
  * `location` and `notifications`.
+ *
+ * @param {Pick<Map<string, string>, 'get' | 'set'>} [statuses]
+ * @param {Pick<Map<string, string>, 'get' | 'set'>} [promptResults]
  */
-export const createFakePermissions = () => {
-  const statuses = {};
-  const promptResults = {};
+export const createFakePermissions = (
+  statuses = new Map(),
+  promptResults = new Map(),
+) => {
   const requestedNames = [];
   let settingsOpenCount = 0;
 
-  const getStatus = name => statuses[name] ?? 'granted';
+  const getStatus = name => statuses.get(name) ?? 'granted';
 
   const requestStatus = async name => {
     requestedNames.push(name);
     if (['denied', 'approximate'].includes(getStatus(name))) {
-      statuses[name] = promptResults[name] ?? 'granted';
+      statuses.set(name, promptResults.get(name) ?? 'granted');
     }
     return getStatus(name);
   };
@@ -34,11 +38,11 @@ export const createFakePermissions = () => {
     requestedNames,
     getStatus,
     setStatus: (name, status) => {
-      statuses[name] = status;
+      statuses.set(name, status);
     },
     /** Sets the status that the user chooses at the system prompt. */
     setPromptResult: (name, status) => {
-      promptResults[name] = status;
+      promptResults.set(name, status);
     },
     getSettingsOpenCount: () => settingsOpenCount,
   };
