@@ -1,0 +1,9 @@
+//! Jobs, their transitions and their timeline.
+
+pub mod events;
+
+use utoipa_axum::router::OpenApiRouter;
+
+pub fn create_router() -> OpenApiRouter<crate::AppState> {
+    OpenApiRouter::new()
+}

@@ -1,0 +1,7 @@
+//! PDF reports.
+
+use utoipa_axum::router::OpenApiRouter;
+
+pub fn create_router() -> OpenApiRouter<crate::AppState> {
+    OpenApiRouter::new()
+}

@@ -1,0 +1,41 @@
+use serde_json::json;
+use sqlx::PgPool;
+
+use crate::support::{create_team, create_test_app};
+
+#[sqlx::test]
+async fn unknown_path_returns_a_problem_document(pool: PgPool) {
+    let client = create_test_app(pool).create_anonymous_client();
+
+    client.get("/absent").await.assert_problem(404, "not_found");
+}
+
+#[sqlx::test]
+async fn release_router_has_no_plan_grant_route(pool: PgPool) {
+    let team = create_team(pool).await;
+
+    let response = team
+        .owner
+        .post("/dev/plan", json!({"tier": "business"}))
+        .await;
+
+    response.assert_problem(404, "not_found");
+}
+
+#[sqlx::test]
+async fn get_readiness_returns_204_with_database_and_bucket(pool: PgPool) {
+    let client = create_test_app(pool).create_anonymous_client();
+
+    assert_eq!(client.get("/ready").await.status, 204);
+}
+
+#[sqlx::test]
+async fn get_readiness_returns_503_without_the_database(pool: PgPool) {
+    let client = create_test_app(pool.clone()).create_anonymous_client();
+    pool.close().await;
+
+    client
+        .get("/ready")
+        .await
+        .assert_problem(503, "service_unavailable");
+}
