@@ -26,6 +26,7 @@ pub mod state;
 pub mod storage;
 pub mod tasks;
 pub mod tokens;
+pub mod typesetting;
 pub mod validation;
 pub mod verification;
 

@@ -1,0 +1,1 @@
+//! The typst engine and its fonts.
