@@ -21,3 +21,12 @@ export const agendaApi = baseApi.injectEndpoints({
 });
 
 export const {useGetAgendaQuery, useGetCurrentShiftQuery} = agendaApi;
+
+const selectAgendaQuery = agendaApi.endpoints.getAgenda.select();
+const selectCurrentShiftQuery = agendaApi.endpoints.getCurrentShift.select();
+
+/** @returns {import('@api/schema').JobDetail[] | undefined} */
+export const selectServerAgenda = state => selectAgendaQuery(state).data;
+
+/** @returns {import('@api/schema').Shift | null | undefined} */
+export const selectServerShift = state => selectCurrentShiftQuery(state).data;

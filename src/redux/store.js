@@ -3,6 +3,7 @@ import {baseApi} from '@api/baseApi';
 import connectivitySlice from './connectivitySlice';
 import queueSlice from './queueSlice';
 import sessionSlice from './sessionSlice';
+import trackingSlice from './trackingSlice';
 
 /** @param {import('../runtime').Runtime} runtime The `extra` argument of thunks and endpoints. */
 export const createStore = runtime =>
@@ -12,6 +13,7 @@ export const createStore = runtime =>
       connectivitySlice,
       queueSlice,
       sessionSlice,
+      trackingSlice,
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

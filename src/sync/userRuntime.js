@@ -1,8 +1,11 @@
 import {agendaApi} from '@api/agenda';
 import {profileApi} from '@api/profile';
+import {createCapturePipeline} from './capturePipeline';
+import {startJobAlerts} from './jobAlerts';
 import {startQueryCache} from './queryCache';
 import {connectQueue} from './queue/connectQueue';
 import {loadOfflineQueue} from './queue/offlineQueue';
+import {startShiftTracker} from './shiftTracker';
 
 /** Kept current and cached whichever screen is open, because offline work needs them. */
 const OFFLINE_QUERIES_BY_ROLE = {
@@ -29,6 +32,8 @@ const subscribeToOfflineQueries = ({store}, role) => {
  */
 export const startUserRuntime = async (runtime, user) => {
   const queue = await loadOfflineQueue(user.id, runtime);
+  const capturePipeline = createCapturePipeline(runtime, queue, user.id);
+  await capturePipeline.recoverCaptures();
   const queryCache = await startQueryCache(runtime, user.id);
   const stopFunctions = [
     queue.stop,
@@ -36,11 +41,17 @@ export const startUserRuntime = async (runtime, user) => {
     subscribeToOfflineQueries(runtime, user.role),
     connectQueue(runtime, queue, queryCache),
   ];
+  if (user.role === 'staff') {
+    stopFunctions.push(
+      startShiftTracker(runtime, queue),
+      startJobAlerts(runtime),
+    );
+  }
   await queue.start();
 
   return {
-    userId: user.id,
     queue,
+    saveCapture: capturePipeline.saveCapture,
     stop: () => Promise.all(stopFunctions.map(stop => stop())),
   };
 };

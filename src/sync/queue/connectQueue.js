@@ -1,12 +1,10 @@
-import {agendaApi} from '@api/agenda';
+import {selectServerAgenda} from '@api/agenda';
 import {baseApi} from '@api/baseApi';
 import {isRetryableError} from '@api/errors';
 import {EntryType} from '@domain/queueEntries';
 import {observeStore} from '@redux/observeStore';
 import {queueChanged} from '@redux/queueSlice';
 import {ENTRY_DEFINITIONS} from './entryDefinitions';
-
-const selectAgenda = agendaApi.endpoints.getAgenda.select();
 
 const isQueryNewerThan = (query, timeMs) =>
   query.startedTimeStamp >= timeMs &&
@@ -27,7 +25,7 @@ const isFileInUse = ({type, payload}, state) =>
   type === EntryType.mediaUpload &&
   payload.kind === 'photo' &&
   Boolean(
-    selectAgenda(state).data?.some(
+    selectServerAgenda(state)?.some(
       ({id, status}) => id === payload.jobId && status === 'in_progress',
     ),
   );
