@@ -6,6 +6,7 @@ import customers from './customers.json';
 import errors from './errors.json';
 import jobs from './jobs.json';
 import map from './map.json';
+import media from './media.json';
 import plan from './plan.json';
 import proof from './proof.json';
 import run from './run.json';
@@ -23,6 +24,7 @@ export default {
   errors,
   jobs,
   map,
+  media,
   plan,
   proof,
   run,
