@@ -33,7 +33,7 @@ export const lightColors = {
   dangerText: '#C50909',
   dangerTint: '#FDEBEB',
   flagText: '#8E24AA',
-  flagTint: '#F6E9F9',
+  flagTint: '#F9EFFB',
   toast: '#0D1B2A',
 };
 
