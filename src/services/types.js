@@ -115,7 +115,8 @@
  * @property {() => Promise<LocationStatus>} checkLocation
  * @property {() => Promise<LocationStatus>} requestLocation Also asks for precise location when it is approximate.
  * @property {() => Promise<PermissionStatus>} requestNotifications
- * @property {() => Promise<void>} openSettings
+ * @property {(status?: LocationStatus) => Promise<void>} openSettings
+ *   Opens the app's settings, or for `disabled` the system's location switch where the platform allows it.
  */
 
 /**
