@@ -1,0 +1,17 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="96dp"
+    android:height="96dp"
+    android:viewportWidth="64"
+    android:viewportHeight="64">
+    <path
+        android:fillColor="#006EC2"
+        android:pathData="M58.56 39.12A8.4 8.4 0 0 1 51.45 51.45A8.4 8.4 0 0 1 39.12 58.56A8.4 8.4 0 0 1 24.88 58.56A8.4 8.4 0 0 1 12.55 51.45A8.4 8.4 0 0 1 5.44 39.12A8.4 8.4 0 0 1 5.44 24.88A8.4 8.4 0 0 1 12.55 12.55A8.4 8.4 0 0 1 24.88 5.44A8.4 8.4 0 0 1 39.12 5.44A8.4 8.4 0 0 1 51.45 12.55A8.4 8.4 0 0 1 58.56 24.88A8.4 8.4 0 0 1 58.56 39.12Z" />
+    <path
+        android:pathData="M11.5 32A20.5 20.5 0 1 1 52.5 32A20.5 20.5 0 1 1 11.5 32Z"
+        android:strokeAlpha="0.45"
+        android:strokeColor="#FFFFFF"
+        android:strokeWidth="1.5" />
+    <path
+        android:fillColor="#FFFFFF"
+        android:pathData="M24.09 30.91L28.94 35.76L39.85 23.97A2.25 2.25 0 0 1 43.15 27.03L30.65 40.53A2.25 2.25 0 0 1 27.41 40.59L20.91 34.09A2.25 2.25 0 0 1 24.09 30.91Z" />
+</vector>
