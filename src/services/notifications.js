@@ -89,6 +89,7 @@ export const createNotifications = () => {
           AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
         ],
         ongoing: true,
+        autoCancel: false,
       },
     });
     endServiceLifetime = endLifetime;

@@ -47,6 +47,7 @@ describe('notifications on android', () => {
         asForegroundService: true,
         foregroundServiceTypes: [8],
         ongoing: true,
+        autoCancel: false,
         smallIcon: 'ic_notification',
         color: '#006EC2',
         pressAction: {id: 'default'},
