@@ -7,9 +7,12 @@ use aws_sdk_s3::config::timeout::TimeoutConfig;
 use aws_sdk_s3::config::{
     Builder, Credentials, Region, RequestChecksumCalculation, ResponseChecksumValidation,
 };
+use aws_sdk_s3::error::ProvideErrorMetadata;
 use aws_sdk_s3::primitives::ByteStream;
+use axum::http::StatusCode;
 use bytes::Bytes;
 use sha2::{Digest, Sha256};
+use tokio::io::{AsyncWrite, AsyncWriteExt};
 use uuid::Uuid;
 
 use crate::config::{parse_value, read_optional_setting, read_setting};
@@ -22,6 +25,13 @@ const ATTEMPT_TIMEOUT: Duration = Duration::from_secs(120);
 pub struct Storage {
     client: aws_sdk_s3::Client,
     bucket: String,
+}
+
+pub struct OpenObject {
+    pub content_length: Option<i64>,
+    /// Set when `body` is a part of the object.
+    pub content_range: Option<String>,
+    pub body: ByteStream,
 }
 
 /// Every key of a business starts with this prefix, so a purge can list them.
@@ -103,46 +113,61 @@ impl Storage {
         Ok(())
     }
 
-    pub async fn open_object(&self, key: &str) -> Result<Option<ByteStream>> {
-        match self
+    /// `range` is the value of an HTTP `Range` header.
+    pub async fn open_object(&self, key: &str, range: Option<&str>) -> Result<Option<OpenObject>> {
+        let request = self
             .client
             .get_object()
             .bucket(&self.bucket)
             .key(key)
-            .send()
-            .await
-        {
-            Ok(output) => Ok(Some(output.body)),
-            Err(error)
-                if error
-                    .as_service_error()
-                    .is_some_and(|cause| cause.is_no_such_key()) =>
-            {
-                Ok(None)
-            }
-            Err(error) => Err(to_unavailable(error)),
+            .set_range(range.map(str::to_owned));
+        match request.send().await {
+            Ok(output) => Ok(Some(OpenObject {
+                content_length: output.content_length,
+                content_range: output.content_range,
+                body: output.body,
+            })),
+            Err(error) => match error.code() {
+                Some("NoSuchKey") => Ok(None),
+                Some("InvalidRange") => Err(Error::refused(
+                    StatusCode::RANGE_NOT_SATISFIABLE,
+                    "range_not_satisfiable",
+                    "Range starts beyond the end of the file",
+                )),
+                _ => Err(to_unavailable(error)),
+            },
         }
     }
 
     /// Holds the whole object in memory.
     pub async fn read_object(&self, key: &str) -> Result<Option<Bytes>> {
-        let Some(body) = self.open_object(key).await? else {
+        let Some(object) = self.open_object(key, None).await? else {
             return Ok(None);
         };
-        Ok(Some(
-            body.collect().await.map_err(to_unavailable)?.into_bytes(),
-        ))
+        let bytes = object.body.collect().await.map_err(to_unavailable)?;
+        Ok(Some(bytes.into_bytes()))
     }
 
     /// Streams the stored bytes into a lower-case hexadecimal SHA-256.
     pub async fn hash_object(&self, key: &str) -> Result<Option<String>> {
-        let Some(mut body) = self.open_object(key).await? else {
+        self.copy_object_to(key, &mut tokio::io::sink()).await
+    }
+
+    /// Streams the stored bytes to `writer` and returns their lower-case hexadecimal SHA-256.
+    pub async fn copy_object_to(
+        &self,
+        key: &str,
+        writer: &mut (impl AsyncWrite + Unpin),
+    ) -> Result<Option<String>> {
+        let Some(mut object) = self.open_object(key, None).await? else {
             return Ok(None);
         };
         let mut hasher = Sha256::new();
-        while let Some(chunk) = body.try_next().await.map_err(to_unavailable)? {
+        while let Some(chunk) = object.body.try_next().await.map_err(to_unavailable)? {
             hasher.update(&chunk);
+            writer.write_all(&chunk).await?;
         }
+        writer.flush().await?;
         Ok(Some(hex::encode(hasher.finalize())))
     }
 

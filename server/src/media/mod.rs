@@ -1,5 +1,14 @@
 //! Photos and videos: upload, stamping, integrity and deletion.
 
+mod listing;
+mod record;
+
+pub use listing::{Media, PreviewMedia, list_job_media, list_preview_media};
+pub use record::{
+    IntegrityStatus, MediaFile, MediaKind, MediaPhase, MediaRecord, ProcessingState, ReviewFlag,
+    find_media_record, find_visible_media_record, list_media_records,
+};
+
 use utoipa_axum::router::OpenApiRouter;
 
 pub fn create_router() -> OpenApiRouter<crate::AppState> {
