@@ -4,6 +4,7 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  background: #fff;
 }
 
 #root {
@@ -51,7 +52,10 @@ body::after {
   letter-spacing: 3px;
 }
 
-/* Like the system font scale, this multiplies font sizes and line heights, but not icons. */
+/*
+ * Like the system font scale, this multiplies font sizes and line heights, but
+ * not icons. Chromium applies it only while it emulates a mobile device.
+ */
 body {
   text-size-adjust: var(--font-scale);
 }

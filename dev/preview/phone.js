@@ -1,5 +1,5 @@
-import {createRoot} from 'react-dom/client';
-import App from '../../src/App';
+import {AppRegistry} from 'react-native';
+import {registerApp} from '../../src/registerApp';
 import {createControls} from './controls';
 import {createDeviceSettings} from './deviceSettings';
 import {createBrowserServices} from './services';
@@ -12,4 +12,7 @@ const services = await createBrowserServices({deviceName, settings});
 
 window.fieldsealPreview = createControls({services, settings});
 
-createRoot(document.getElementById('root')).render(<App services={services} />);
+registerApp(services);
+AppRegistry.runApplication('Fieldseal', {
+  rootTag: document.getElementById('root'),
+});

@@ -58,6 +58,7 @@ export default defineConfig(({command}) => ({
   build: {
     outDir: path.join(settings.ROOT_DIRECTORY, '.dev', 'preview'),
     emptyOutDir: true,
+    rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,

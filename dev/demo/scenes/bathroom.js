@@ -1,3 +1,4 @@
+import {drawDoors, drawFaucet, drawRug} from './furniture.js';
 import {
   CRUMBS,
   drawBottle,
@@ -9,9 +10,6 @@ import {
 } from './objects.js';
 import {
   drawCornerShadows,
-  drawDoors,
-  drawFaucet,
-  drawRug,
   drawSunlight,
   drawTiles,
   drawWalls,

@@ -1,4 +1,12 @@
 import {
+  drawChair,
+  drawDoors,
+  drawFaucet,
+  drawPendant,
+  drawPicture,
+  drawTable,
+} from './furniture.js';
+import {
   CRUMBS,
   drawBottle,
   drawCarton,
@@ -14,14 +22,8 @@ import {
   PAPERS,
 } from './objects.js';
 import {
-  drawChair,
   drawCornerShadows,
-  drawDoors,
-  drawFaucet,
-  drawPendant,
-  drawPicture,
   drawSunlight,
-  drawTable,
   drawTiles,
   drawWalls,
   drawWindow,

@@ -1,3 +1,4 @@
+import {drawCurtain, drawPicture, drawRug, drawTable} from './furniture.js';
 import {
   CRUMBS,
   drawBooks,
@@ -15,11 +16,7 @@ import {
 } from './objects.js';
 import {
   drawCornerShadows,
-  drawCurtain,
-  drawPicture,
-  drawRug,
   drawSunlight,
-  drawTable,
   drawWalls,
   drawWindow,
   drawWoodFloor,

@@ -1,3 +1,4 @@
+import {drawPendant, drawPicture, drawTable} from './furniture.js';
 import {
   CRUMBS,
   drawBooks,
@@ -13,10 +14,7 @@ import {
 } from './objects.js';
 import {
   drawCornerShadows,
-  drawPendant,
-  drawPicture,
   drawSunlight,
-  drawTable,
   drawTiles,
   drawWalls,
   drawWindow,
@@ -60,7 +58,7 @@ const drawDesk = x => {
   const screen = createBackPlane(0.3);
   return [
     drawTable([x, 0.1], [1.18, DESK_Y, 0.7], OAK, '#2c2f34'),
-    drawBox([x + 0.76, 0.03, 0.2], [0.34, 0.58, 0.55], '#e9eaea'),
+    drawBox([x + 0.76, 0.03, 0.55], [0.34, 0.55, 0.2], '#e9eaea'),
     [0.22, 0.42].map(y =>
       drawRect(createBackPlane(0.75), [x + 0.76, y, 0.34, 0.008], '#8e9294'),
     ),

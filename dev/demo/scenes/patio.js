@@ -1,3 +1,4 @@
+import {drawChair, drawTable} from './furniture.js';
 import {
   drawBottle,
   drawCarton,
@@ -9,7 +10,7 @@ import {
   drawStains,
   drawTrashBag,
 } from './objects.js';
-import {drawChair, drawFoliage, drawTable, drawTiles} from './room.js';
+import {drawFoliage, drawTiles} from './room.js';
 import {
   applyBlur,
   BACK_WALL,
