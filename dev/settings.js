@@ -18,5 +18,4 @@ module.exports = {
     env.FIELDSEAL_DEV_DIRECTORY ?? '.dev',
   ),
   BINARY_DIRECTORY: path.join(ROOT_DIRECTORY, 'server', 'target', 'debug'),
-  TIME_ZONE: 'America/Los_Angeles',
 };
