@@ -1,0 +1,3 @@
+const {importTown} = require('../../dev/seed/importTown');
+
+module.exports = () => importTown();
