@@ -44,8 +44,6 @@ const useStyles = createStyles(({colors, textStyles}) => ({
     fontFamily: textStyles.input.fontFamily,
     fontSize: textStyles.input.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));
 

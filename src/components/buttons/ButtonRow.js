@@ -1,5 +1,6 @@
 import {Children} from 'react';
 import {View} from 'react-native';
+import {useIsNarrowWindow} from '@components/layout/useIsNarrowWindow';
 import {createStyles} from '@theme/index';
 
 /**
@@ -9,11 +10,14 @@ import {createStyles} from '@theme/index';
  */
 const ButtonRow = ({children}) => {
   const styles = useStyles();
+  const buttons = Children.toArray(children);
+  // Near-equal widths, except where that would force a second row.
+  const minWidth = useIsNarrowWindow() ? 0 : `${94 / buttons.length}%`;
 
   return (
     <View style={styles.row}>
-      {Children.toArray(children).map(child => (
-        <View key={child.key} style={styles.cell}>
+      {buttons.map(child => (
+        <View key={child.key} style={[styles.cell, {minWidth}]}>
           {child}
         </View>
       ))}
@@ -23,7 +27,7 @@ const ButtonRow = ({children}) => {
 
 const useStyles = createStyles(({spacing}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  cell: {flexGrow: 1, minWidth: '38%', maxWidth: '100%'},
+  cell: {flexGrow: 1, maxWidth: '100%'},
 }));
 
 export default ButtonRow;

@@ -1,11 +1,10 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import Text from '@components/base/Text';
 import Touchable from '@components/base/Touchable';
 import Row from '@components/layout/Row';
+import {useIsNarrowWindow} from '@components/layout/useIsNarrowWindow';
 import {createStyles} from '@theme/index';
 import IconCircle from './IconCircle';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * One of up to three equal columns in a `Row`.
@@ -19,7 +18,7 @@ const NARROW_WINDOW_WIDTH = 360;
  */
 const StatisticCard = ({value, label, icon, fill, onPress}) => {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const Container = onPress ? Touchable : View;
 
   return (

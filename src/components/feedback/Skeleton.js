@@ -7,7 +7,7 @@ import {useTheme} from '@theme/index';
  * @param {{width?: number | string, height?: number, radius?: number}} props
  */
 const Skeleton = ({width = '100%', height = 12, radius = 6}) => {
-  const backgroundColor = useTheme().colors.border;
+  const backgroundColor = useTheme().colors.track;
 
   return (
     <View style={{width, height, borderRadius: radius, backgroundColor}} />

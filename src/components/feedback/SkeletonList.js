@@ -7,7 +7,7 @@ import {createStyles, radii} from '@theme/index';
 import Skeleton from './Skeleton';
 
 const PULSE_ANIMATION = {
-  animationName: {from: {opacity: 1}, to: {opacity: 0.5}},
+  animationName: {from: {opacity: 1}, to: {opacity: 0.6}},
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

@@ -15,7 +15,7 @@ const translateError = (error, {t, i18n}) => {
 
 /**
  * Binds a field component to the enclosing Formik form. The error appears
- * after the field loses focus or the form is submitted.
+ * after a non-empty field loses focus, or after the form is submitted.
  *
  * @param {{name: string, as?: import('react').ComponentType}} props
  *   `as` defaults to `TextField`; any other component takes `value`, `onChange` and `error`.

@@ -89,7 +89,12 @@ const MediaThumbnail = ({
         )
       )}
       {(isStamping || overflowCount > 0) && (
-        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.overlay,
+            isStamping && styles.stampingOverlay,
+          ]}>
           <Text
             variant={isStamping ? 'caption' : 'heading'}
             color="onMedia"
@@ -134,6 +139,7 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
     backgroundColor: colors.track,
   },
   overlay: {justifyContent: 'center', backgroundColor: colors.scrim},
+  stampingOverlay: {justifyContent: 'flex-end', paddingBottom: 2},
   failedOutline: {
     borderWidth: 3,
     borderColor: colors.danger,

@@ -17,7 +17,7 @@ import {
 const LIST_SNAP_POINTS = ['88%'];
 const ANIMATION = {duration: 220};
 
-const SheetContent = ({title, onClose, hasList, children}) => {
+const SheetContent = ({title, onClose, hasList, isClosing, children}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
@@ -27,6 +27,8 @@ const SheetContent = ({title, onClose, hasList, children}) => {
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={onClose}
+      // A second tap during the closing animation must not repeat an action.
+      onStartShouldSetResponderCapture={isClosing}
       style={[styles.dialog, hasList ? styles.fill : {paddingBottom}]}>
       <Row style={styles.header}>
         <Text role="heading" variant="heading" style={styles.fill}>
@@ -99,6 +101,8 @@ const OpenSheet = ({hasWheel, ...contentProps}) => {
       enableDynamicSizing={!hasList}
       snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
       enableContentPanningGesture={!hasWheel}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
@@ -106,7 +110,7 @@ const OpenSheet = ({hasWheel, ...contentProps}) => {
       handleComponent={SheetHandle}
       onDismiss={() => isMounted.current && onClose()}>
       <ThemeScope layer="sheet">
-        <SheetContent {...contentProps} />
+        <SheetContent {...contentProps} isClosing={() => !isMounted.current} />
       </ThemeScope>
     </BottomSheetModal>
   );

@@ -1,6 +1,7 @@
-import {BottomSheetBackdrop} from '@gorhom/bottom-sheet';
+import {useBottomSheet} from '@gorhom/bottom-sheet';
 import {useEffect, useId, useSyncExternalStore} from 'react';
-import {View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {createStyles} from '@theme/index';
 
 let mountedSheetIds = [];
@@ -37,24 +38,31 @@ export const SheetContainer = ({children}) => {
   );
 };
 
-/** @param {import('@gorhom/bottom-sheet').BottomSheetBackdropProps} props */
-export const SheetBackdrop = props => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    accessible={false}
-    accessibilityRole={null}
-    accessibilityLabel={null}
-  />
-);
+// The next three components replace the library's, whose accessible names and
+// hints are not translated.
 
-/** Replaces the library's background, which has an untranslated accessible name. */
+/** @param {import('@gorhom/bottom-sheet').BottomSheetBackdropProps} props */
+export const SheetBackdrop = ({animatedIndex}) => {
+  const styles = useStyles();
+  const {close} = useBottomSheet();
+  // The index runs from -1 when closed to 0 when open.
+  const fade = useAnimatedStyle(() => ({opacity: animatedIndex.value + 1}));
+
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fade]}>
+      <Pressable
+        tabIndex={-1}
+        onPress={() => close()}
+        style={styles.backdrop}
+      />
+    </Animated.View>
+  );
+};
+
 export const SheetBackground = ({style}) => (
   <View style={[style, useStyles().background]} />
 );
 
-/** Replaces the library's handle, which has an untranslated accessible name. */
 export const SheetHandle = () => {
   const styles = useStyles();
 
@@ -74,6 +82,7 @@ const useStyles = createStyles(({colors, radii, shadow, spacing}) => ({
     left: 0,
     pointerEvents: 'box-none',
   },
+  backdrop: {flex: 1, backgroundColor: colors.scrim},
   background: {
     ...shadow,
     pointerEvents: 'none',
