@@ -1,24 +1,13 @@
-//! Address import, search and reverse lookup.
+//! Address import, search and reverse lookup, from the server's own data.
 
-use utoipa_axum::router::OpenApiRouter;
+mod house_number;
+mod import;
+mod label;
+mod reverse;
+mod routes;
+mod search;
+mod words;
 
-pub fn create_router() -> OpenApiRouter<crate::AppState> {
-    OpenApiRouter::new()
-}
-
-#[derive(clap::Args)]
-pub struct ImportArguments {}
-
-pub async fn import_addresses(
-    _pool: &sqlx::PgPool,
-    _arguments: ImportArguments,
-) -> anyhow::Result<String> {
-    Ok(String::new())
-}
-
-pub async fn find_nearest_address(
-    _pool: &sqlx::PgPool,
-    _position: crate::position::Position,
-) -> crate::Result<Option<String>> {
-    Ok(None)
-}
+pub use import::{ImportArguments, ImportSummary, import_addresses};
+pub use reverse::find_nearest_address;
+pub use routes::create_router;

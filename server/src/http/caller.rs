@@ -45,6 +45,9 @@ pub struct Owner(pub Caller);
 
 pub struct Staff(pub Caller);
 
+/// The session id of a valid access token, for a hot route that checks the session itself.
+pub struct AccessToken(pub Uuid);
+
 pub fn create_access_token(state: &AppState, session_id: Uuid) -> Result<String> {
     let expires_at = state.now() + ACCESS_TOKEN_LIFETIME;
     state
@@ -123,12 +126,22 @@ impl Caller {
     }
 }
 
+impl FromRequestParts<AppState> for AccessToken {
+    type Rejection = Error;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self> {
+        Ok(Self(
+            verify_access_token(state, read_bearer_token(parts)?)?.claims,
+        ))
+    }
+}
+
 impl FromRequestParts<AppState> for Caller {
     type Rejection = Error;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self> {
-        let token = verify_access_token(state, read_bearer_token(parts)?)?;
-        Self::load(state, token.claims).await
+        let AccessToken(session_id) = AccessToken::from_request_parts(parts, state).await?;
+        Self::load(state, session_id).await
     }
 }
 
