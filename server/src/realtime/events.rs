@@ -2,23 +2,41 @@
 
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
-use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::Result;
+use crate::shifts::LocationPing;
 
 pub const CHANNEL: &str = "live_events";
 
-#[derive(Clone, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum LiveEvent {
     #[serde(rename_all = "camelCase")]
-    JobChanged { job_id: Uuid },
+    JobChanged {
+        job_id: Uuid,
+    },
     #[serde(rename_all = "camelCase")]
-    ShiftChanged { shift_id: Uuid },
+    ShiftChanged {
+        shift_id: Uuid,
+    },
     /// A staff member joined, or was deactivated, reactivated or deleted.
     #[serde(rename_all = "camelCase")]
-    StaffChanged { user_id: Uuid },
+    StaffChanged {
+        user_id: Uuid,
+    },
+    /// An open shift has a new latest ping. Published by `insert_pings.sql`, to the owner only.
+    #[serde(rename_all = "camelCase")]
+    Position {
+        user_id: Uuid,
+        shift_id: Uuid,
+        position: LocationPing,
+    },
+    /// The socket is authenticated and receives every later event.
+    Ready,
+    /// Events may have been lost, so the client must refetch.
+    Resync,
+    Heartbeat,
 }
 
 #[derive(Serialize, Deserialize)]

@@ -1,16 +1,17 @@
 //! Live updates over WebSockets.
 
 mod events;
+mod hub;
+mod listener;
+mod socket;
 
-pub use events::{LiveEvent, publish_event};
+pub use events::{CHANNEL, LiveEvent, publish_event};
+pub use hub::Hub;
+pub use listener::forward_events;
 
 use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 pub fn create_router() -> OpenApiRouter<crate::AppState> {
-    OpenApiRouter::new()
+    OpenApiRouter::new().routes(routes!(socket::open_live_socket))
 }
-
-#[derive(Default)]
-pub struct Hub {}
-
-pub async fn forward_events(_state: crate::AppState) {}
