@@ -1,38 +1,25 @@
 //! Business details, plans and deletion.
 
+mod details;
+mod logo;
+mod plan;
+mod purge;
+mod set_plan;
+
+use axum::extract::DefaultBodyLimit;
 use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+pub use details::{Business, check_country, check_time_zone, load_business};
+pub use purge::{RETENTION_PERIOD, purge_deleted_businesses};
+pub use set_plan::{SetPlanArguments, run_set_plan, set_plan};
 
 pub fn create_router() -> OpenApiRouter<crate::AppState> {
     OpenApiRouter::new()
-}
-
-pub async fn purge_deleted_businesses(_state: &crate::AppState) -> crate::Result<()> {
-    Ok(())
-}
-
-#[derive(clap::Args)]
-pub struct SetPlanArguments {}
-
-pub async fn run_set_plan(
-    _pool: &sqlx::PgPool,
-    _arguments: SetPlanArguments,
-) -> anyhow::Result<()> {
-    Ok(())
-}
-
-pub async fn set_plan(
-    pool: &sqlx::PgPool,
-    business_id: uuid::Uuid,
-    tier: crate::plans::Tier,
-    expires_at: Option<chrono::DateTime<chrono::Utc>>,
-) -> crate::Result<()> {
-    sqlx::query!(
-        "UPDATE businesses SET plan = $2, plan_expires_at = $3 WHERE id = $1",
-        business_id,
-        tier as crate::plans::Tier,
-        expires_at
-    )
-    .execute(pool)
-    .await?;
-    Ok(())
+        .routes(routes!(logo::upload_logo, logo::delete_logo))
+        // Applies only to the routes above it.
+        .layer(DefaultBodyLimit::max(logo::MAX_LOGO_BODY_BYTES))
+        .routes(routes!(details::update_business))
+        .routes(routes!(plan::get_plan))
+        .routes(routes!(plan::request_upgrade))
 }
