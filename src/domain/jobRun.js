@@ -14,7 +14,9 @@ import {EntryType, isEntryWaiting, listEffectiveEntries} from './queueEntries';
  * @typedef {import('@api/schema').Job & {media: RunMedia[], isSyncPending: boolean, rejectedCount: number}} RunJob
  */
 
-export const RUN_STEPS = ['start', 'before', 'after', 'complete'];
+export const PHASES = ['before', 'after'];
+
+export const RUN_STEPS = ['start', ...PHASES, 'complete'];
 
 const UPLOAD_STATES = {
   pending: 'pending',
@@ -81,20 +83,15 @@ export const applyQueueToJob = (job, allEntries) => {
 };
 
 /**
- * @param {RunJob} job
- * @param {'before' | 'after'} phase
- */
-export const listPhaseMedia = (job, phase) =>
-  job.media.filter(media => media.phase === phase);
-
-/**
  * A rejected upload is no proof, because the server does not have it.
  *
  * @param {RunJob} job
  * @param {'before' | 'after'} phase
  */
 export const hasPhaseProof = (job, phase) =>
-  listPhaseMedia(job, phase).some(({uploadState}) => uploadState !== 'failed');
+  job.media.some(
+    media => media.phase === phase && media.uploadState !== 'failed',
+  );
 
 /** @param {{status: string}} job */
 export const isJobOpen = ({status}) =>
@@ -111,7 +108,7 @@ export const getNextStep = job => {
   if (job.status === 'assigned') {
     return 'start';
   }
-  const phase = ['before', 'after'].find(name => !hasPhaseProof(job, name));
+  const phase = PHASES.find(name => !hasPhaseProof(job, name));
   return phase ?? 'complete';
 };
 

@@ -37,6 +37,18 @@ export const selectUnsentCount = createCountSelector(
   entry => isUserAction(entry) && entry.status !== 'sent',
 );
 
+/** @type {(state: object) => 'rejected' | 'sending' | 'waiting' | 'idle'} */
+export const selectSyncStatus = createSelector(selectQueueEntries, entries => {
+  if (entries.some(({status}) => status === 'rejected')) {
+    return 'rejected';
+  }
+  const waitingEntries = entries.filter(isUserAction).filter(isEntryWaiting);
+  if (waitingEntries.some(({status}) => status === 'sending')) {
+    return 'sending';
+  }
+  return waitingEntries.length > 0 ? 'waiting' : 'idle';
+});
+
 export const selectQueuedJobs = createSelector(selectQueueEntries, entries =>
   listQueuedRecords(entries, EntryType.jobCreation, EntryType.jobUpdate),
 );

@@ -98,9 +98,7 @@ export const startShiftTracker = ({services, store}, queue) => {
     if (!appLifecycle.isActive()) {
       return;
     }
-    // A watch that failed stays failed, so each update replaces it.
-    stopWatch?.();
-    stopWatch = location.watchFixes(handleFix, handleWatchError);
+    stopWatch ??= location.watchFixes(handleFix, handleWatchError);
     if (!isServiceRunning) {
       await notifications.startShiftService(buildServiceContent());
       isServiceRunning = true;

@@ -1,1 +1,3 @@
-export const geoRoutes = {};
+export const geoRoutes = {
+  'GET /geo/reverse': () => ({address: '418 Alder Street, Eastbrook'}),
+};
