@@ -8,6 +8,7 @@ const {createHash, randomUUID} = require('node:crypto');
 const {formatStampText} = require('../../src/domain/stampText');
 const {findAddress} = require('../demo/town');
 const {API_URL} = require('../settings');
+const {mail} = require('./mail');
 const {renderPhoto, renderVideo} = require('./mediaFiles');
 
 const DEFAULT_PASSWORD = 'correct-horse-battery';
@@ -126,6 +127,14 @@ const createApi = (apiUrl = API_URL) => {
         await api.setPlan(session, tier);
       }
       return createAccount(session, credentials.password);
+    },
+
+    /** Lets the business e-mail other people. */
+    confirmEmail: async owner => {
+      await request(owner, 'POST /me/email-confirmation/code');
+      const {body} = await mail.waitForMessage(owner.email, /confirm/i);
+      const [code] = body.match(/^\w{4}-\w{4}/m);
+      await request(owner, 'POST /me/email-confirmation', {code});
     },
 
     setPlan: (owner, tier) => request(owner, 'POST /dev/plan', {tier}),

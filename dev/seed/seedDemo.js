@@ -3,11 +3,11 @@ const {addDays, addHours, min} = require('date-fns');
 const {DEMO_CUSTOMERS} = require('../demo/customers');
 const {DEMO_LOGINS} = require('../demo/logins');
 const {SCENE_NAMES} = require('../demo/scenes');
-const {moveNorth} = require('../demo/town');
+const {findAddress, moveNorth} = require('../demo/town');
 const {createApi} = require('./api');
 const {getScenePath} = require('./mediaFiles');
 const {planSchedule} = require('./schedule');
-const {planPings} = require('./shiftRoute');
+const {DEPOT_STREET_ADDRESS, planPings} = require('./shiftRoute');
 
 const CAPTURE_INTERVAL_MS = 80_000;
 const OFF_SITE_DISTANCE_M = 520;
@@ -26,6 +26,16 @@ const createPeople = async api => {
   for (const [key, login] of Object.entries(staffLogins)) {
     accounts[key] = await api.createStaff(owner, login);
   }
+  for (const [key, {name, email, phone}] of Object.entries(DEMO_LOGINS)) {
+    await api.request(accounts[key], 'PUT /me', {name, email, phone});
+  }
+  await api.request(owner, 'PUT /business', {
+    ...owner.profile.business,
+    email: 'hello@brightside.example',
+    phone: ownerLogin.phone,
+    address: findAddress(DEPOT_STREET_ADDRESS).address,
+  });
+  await api.confirmEmail(owner);
   await api.request(owner, 'POST /invites', {email: 'noah@brightside.example'});
 
   const customers = {};

@@ -2,8 +2,9 @@ const {test: baseTest, expect} = require('@playwright/test');
 const {Pool} = require('pg');
 const {DATABASE_URL, PREVIEW_URL} = require('./environment');
 const {createApi} = require('../../dev/seed/api');
+const {mail} = require('../../dev/seed/mail');
 const {createDevice} = require('./device');
-const {mail, storage} = require('./serverData');
+const {storage} = require('./storage');
 
 const HTTP_STATUS_PATTERN = /^Failed to load resource: .* status of (\d+)/;
 

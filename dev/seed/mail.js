@@ -1,26 +1,12 @@
-/** The objects and mail that the development server keeps on disk. */
+/** Reads the mail that the development server writes to disk. */
 const fs = require('node:fs');
 const path = require('node:path');
-const {expect} = require('@playwright/test');
-const {DEV_DIRECTORY} = require('./environment');
+const {setTimeout: sleep} = require('node:timers/promises');
+const {DEV_DIRECTORY} = require('../settings');
 
-const BUCKET_DIRECTORY = path.join(DEV_DIRECTORY, 'storage', 'fieldseal');
 const MAIL_DIRECTORY = path.join(DEV_DIRECTORY, 'mail');
-
-const getObjectPath = key => path.join(BUCKET_DIRECTORY, key);
-
-const storage = {
-  /** @param {string} text Part of the key, such as a media item's id. */
-  listKeys: text =>
-    fs
-      .readdirSync(BUCKET_DIRECTORY, {recursive: true})
-      .filter(
-        key => key.includes(text) && fs.statSync(getObjectPath(key)).isFile(),
-      ),
-  readObject: key => fs.readFileSync(getObjectPath(key)),
-  writeObject: (key, bytes) => fs.writeFileSync(getObjectPath(key), bytes),
-  deleteObject: key => fs.rmSync(getObjectPath(key)),
-};
+const POLL_INTERVAL_MS = 100;
+const TIMEOUT_MS = 15_000;
 
 const decodeQuotedPrintable = text =>
   Buffer.from(
@@ -60,15 +46,20 @@ const mail = {
 
   /** Resolves to the newest message to `email` whose subject matches. */
   waitForMessage: async (email, subjectPattern = /./) => {
-    const findMessage = () =>
-      mail
+    const deadline = Date.now() + TIMEOUT_MS;
+    while (Date.now() < deadline) {
+      const message = mail
         .listMessages(email)
         .findLast(({subject}) => subjectPattern.test(subject));
-    await expect
-      .poll(findMessage, `a message to ${email} is sent`)
-      .toBeDefined();
-    return findMessage();
+      if (message) {
+        return message;
+      }
+      await sleep(POLL_INTERVAL_MS);
+    }
+    throw new Error(
+      `no message to ${email} matched ${subjectPattern} within ${TIMEOUT_MS} ms`,
+    );
   },
 };
 
-module.exports = {mail, storage};
+module.exports = {mail};
