@@ -87,8 +87,9 @@ export const permissions = {
   requestLocation: () => resolveLocation({shouldPrompt: true}),
   requestNotifications: async () =>
     STATUS_BY_RESULT[(await requestNotifications(['alert', 'sound'])).status],
-  openSettings: status =>
-    status === 'disabled' && !isIos()
+  // The app's own settings page on Android has no system-wide location switch.
+  openSettings: async () =>
+    !isIos() && !(await isLocationEnabled())
       ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
       : openSettings('application'),
 };

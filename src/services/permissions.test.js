@@ -67,7 +67,7 @@ describe.each(PLATFORMS)('permissions on %s', platform => {
   });
 
   it("opens the app's settings", async () => {
-    await permissions.openSettings('blocked');
+    await permissions.openSettings();
 
     expect(library.openSettings).toHaveBeenCalledWith('application');
   });
@@ -133,7 +133,9 @@ describe('location permission on android', () => {
   });
 
   it('opens the location switch when it is off', async () => {
-    await permissions.openSettings('disabled');
+    isLocationEnabled.mockResolvedValue(false);
+
+    await permissions.openSettings();
 
     expect(Linking.sendIntent).toHaveBeenCalledWith(
       'android.settings.LOCATION_SOURCE_SETTINGS',

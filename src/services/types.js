@@ -115,8 +115,8 @@
  * @property {() => Promise<LocationStatus>} checkLocation
  * @property {() => Promise<LocationStatus>} requestLocation Also asks for precise location when it is approximate.
  * @property {() => Promise<PermissionStatus>} requestNotifications
- * @property {(status?: LocationStatus) => Promise<void>} openSettings
- *   Opens the app's settings, or for `disabled` the system's location switch where the platform allows it.
+ * @property {() => Promise<void>} openSettings
+ *   Opens the app's settings, or on Android the system's location switch while that is off.
  */
 
 /**
