@@ -1,0 +1,38 @@
+import {i18n} from '@translations/index';
+import {baseApi} from './baseApi';
+
+/** The server reads every stored file of the job before it renders. */
+const GENERATION_TIMEOUT_MS = 180000;
+
+const reportsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getReports: build.query({
+      query: jobId => `/jobs/${jobId}/reports`,
+      providesTags: ['Report', 'Customer'],
+    }),
+    createReport: build.mutation({
+      query: jobId => ({
+        method: 'POST',
+        url: '/reports',
+        data: {jobId, language: i18n.resolvedLanguage},
+        timeout: GENERATION_TIMEOUT_MS,
+      }),
+      invalidatesTags: ['Report', 'Job', 'Media', 'Review'],
+    }),
+    emailReport: build.mutation({
+      query: id => ({method: 'POST', url: `/reports/${id}/email`}),
+      invalidatesTags: ['Report', 'Job'],
+    }),
+    revokeReportLink: build.mutation({
+      query: id => ({method: 'POST', url: `/reports/${id}/revocation`}),
+      invalidatesTags: ['Report', 'Job'],
+    }),
+  }),
+});
+
+export const {
+  useGetReportsQuery,
+  useCreateReportMutation,
+  useEmailReportMutation,
+  useRevokeReportLinkMutation,
+} = reportsApi;
