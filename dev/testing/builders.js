@@ -38,7 +38,7 @@ export const buildBusiness = overrides => ({
   phone: null,
   address: null,
   timeZone: 'America/Los_Angeles',
-  weekStart: 'monday',
+  weekStart: 1,
   country: 'US',
   logoUrl: null,
   tier: 'basic',

@@ -5,6 +5,7 @@ mod logo;
 mod plan;
 mod purge;
 mod set_plan;
+mod time_zones;
 
 use axum::extract::DefaultBodyLimit;
 use utoipa_axum::router::OpenApiRouter;
@@ -20,6 +21,7 @@ pub fn create_router() -> OpenApiRouter<crate::AppState> {
         // Applies only to the routes above it.
         .layer(DefaultBodyLimit::max(logo::MAX_LOGO_BODY_BYTES))
         .routes(routes!(details::update_business))
+        .routes(routes!(time_zones::list_time_zones))
         .routes(routes!(plan::get_plan))
         .routes(routes!(plan::request_upgrade))
 }

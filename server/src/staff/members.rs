@@ -10,6 +10,7 @@ use uuid::Uuid;
 use super::seats::lock_seats;
 use crate::http::{Json, Owner, Path};
 use crate::realtime::{LiveEvent, publish_event};
+use crate::shifts::end_open_shift;
 use crate::{AppState, Error, Result};
 
 #[derive(Serialize, ToSchema)]
@@ -106,8 +107,9 @@ pub async fn end_access(
     connection: &mut PgConnection,
     business_id: Uuid,
     user_id: Uuid,
-    _now: DateTime<Utc>,
+    now: DateTime<Utc>,
 ) -> Result<()> {
+    end_open_shift(connection, user_id, now).await?;
     let event = LiveEvent::StaffChanged { user_id };
     publish_event(connection, business_id, Some(user_id), event).await
 }
