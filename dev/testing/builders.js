@@ -72,6 +72,22 @@ export const buildJob = overrides => ({
   ...overrides,
 });
 
+/** @returns {import('@api/schema').Customer} */
+export const buildCustomer = overrides => ({
+  id: randomUUID(),
+  name: 'Northgate Dental',
+  email: 'office@northgate.example',
+  phone: '+15415550142',
+  address: SITE_ADDRESS,
+  ...SITE,
+  notes: null,
+  archivedAt: null,
+  jobCount: 0,
+  lastVisitAt: null,
+  isDeletable: true,
+  ...overrides,
+});
+
 /** @returns {import('@api/schema').Media} */
 export const buildMedia = ({id = randomUUID(), ...overrides} = {}) => ({
   id,
