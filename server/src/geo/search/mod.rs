@@ -28,6 +28,8 @@ pub struct AddressSuggestions {
     items: Vec<AddressSuggestion>,
     /// The credits that the sources of `items` require.
     attributions: Vec<String>,
+    /// The position to which results are biased; null for a business without jobs or customers.
+    origin: Option<Position>,
 }
 
 /// Widens the search in rounds, and stops at the first good match.

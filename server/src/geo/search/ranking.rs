@@ -119,6 +119,7 @@ impl Ranking {
         AddressSuggestions {
             items,
             attributions: attributions.into_iter().collect(),
+            origin: self.origin,
         }
     }
 }
