@@ -40,6 +40,10 @@ export const jobsApi = baseApi.injectEndpoints({
       query: id => ({method: 'POST', url: `/jobs/${id}/cancel`}),
       invalidatesTags: JOB_CHANGE_TAGS,
     }),
+    checkJobIntegrity: build.mutation({
+      query: id => ({method: 'POST', url: `/jobs/${id}/integrity-check`}),
+      invalidatesTags: ['Media', 'Review'],
+    }),
   }),
 });
 
@@ -49,4 +53,5 @@ export const {
   useGetJobQuery,
   useAssignJobMutation,
   useCancelJobMutation,
+  useCheckJobIntegrityMutation,
 } = jobsApi;

@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import IconButton from '@components/buttons/IconButton';
+import Card from '@components/layout/Card';
+import ListRow from '@components/lists/ListRow';
+import {useServices} from '@providers/ServicesProvider';
+import {useToast} from '@providers/ToastProvider';
+import {formatPhone} from '@utils/formatPerson';
+
+/** @param {{customer: import('@api/schema').Customer}} props */
+const ContactCard = ({customer: {phone, email, address}}) => {
+  const {t} = useTranslation('customers');
+  const {links} = useServices();
+  const {showError} = useToast();
+  // A queued number is still as the owner typed it.
+  const phoneDigits = phone?.replace(/[^\d+]/g, '');
+
+  const renderAction = (icon, label, url) => (
+    <IconButton
+      variant="tonal"
+      size={20}
+      icon={icon}
+      label={label}
+      onPress={() =>
+        links.openUrl(url).catch(() => showError(t('detail.linkFailed')))
+      }
+    />
+  );
+
+  return phone || email || address ? (
+    <Card isDivided>
+      {phone && (
+        <ListRow
+          label={t('fields.phone')}
+          description={formatPhone(phone)}
+          trailing={
+            <>
+              {renderAction(
+                'message-text-outline',
+                t('detail.text'),
+                `sms:${phoneDigits}`,
+              )}
+              {renderAction(
+                'phone-outline',
+                t('common:actions.call'),
+                `tel:${phoneDigits}`,
+              )}
+            </>
+          }
+        />
+      )}
+      {email && (
+        <ListRow
+          label={t('fields.email')}
+          description={email}
+          trailing={renderAction(
+            'email-outline',
+            t('detail.email'),
+            `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
+          )}
+        />
+      )}
+      {address && <ListRow label={t('fields.address')} description={address} />}
+    </Card>
+  ) : null;
+};
+
+export default ContactCard;

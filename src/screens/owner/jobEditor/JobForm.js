@@ -1,0 +1,124 @@
+import {useNavigation} from '@react-navigation/native';
+import {FormikProvider} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import Banner from '@components/feedback/Banner';
+import DateTimeField from '@components/forms/DateTimeField';
+import FormField from '@components/forms/FormField';
+import FormScreen from '@components/forms/FormScreen';
+import {useDiscardConfirmation} from '@components/forms/useDiscardConfirmation';
+import {EntryType} from '@domain/queueEntries';
+import {jobSchema} from '@domain/validation/jobs';
+import {useSaveRecord} from '@hooks/useOwnerRecords';
+import {useRequestForm} from '@hooks/useRequestForm';
+import AddressField from '../address/AddressField';
+import {buildCustomerPayload} from '../customers/customerValues';
+import EditorFooter from '../records/EditorFooter';
+import AssigneeField from './AssigneeField';
+import CustomerField from './CustomerField';
+import {buildJobPayload} from './jobValues';
+
+/**
+ * @param {{title: string, initialValues: import('./jobValues').JobValues, job?: import('@api/schema').Job}} props
+ *   `job` is the job to edit; without it the form creates one.
+ */
+const JobForm = ({title, initialValues, job}) => {
+  const {t} = useTranslation('jobs');
+  const navigation = useNavigation();
+  const saveRecord = useSaveRecord();
+  const [jobId] = useState(() => job?.id ?? createUuid());
+  // Saved together with the job, so that the site becomes the customer's address.
+  const [unsavedCustomer, setUnsavedCustomer] = useState(null);
+  const isLocked = Boolean(job) && !['draft', 'assigned'].includes(job.status);
+
+  const saveJob = async values => {
+    if (unsavedCustomer?.id === values.customerId) {
+      await saveRecord({
+        type: EntryType.customerCreation,
+        label: values.customerName,
+        payload: buildCustomerPayload(unsavedCustomer.id, {
+          ...unsavedCustomer,
+          site: values.site,
+        }),
+      });
+      setUnsavedCustomer(null);
+    }
+    const payload = buildJobPayload(jobId, values);
+    await saveRecord({
+      type: job ? EntryType.jobUpdate : EntryType.jobCreation,
+      label: payload.title,
+      payload,
+    });
+    allowLeaving();
+    if (job) {
+      navigation.goBack();
+    } else {
+      navigation.replace('JobDetail', {jobId});
+    }
+  };
+
+  const {formik, submitForm} = useRequestForm({
+    initialValues,
+    validationSchema: jobSchema,
+    onSubmit: saveJob,
+  });
+  const {discardSheet, allowLeaving} = useDiscardConfirmation(formik.dirty);
+  const isDraft = !formik.values.assigneeId && !isLocked;
+
+  return (
+    <FormikProvider value={formik}>
+      <FormScreen
+        title={title}
+        footer={
+          <EditorFooter
+            label={t(isDraft ? 'editor.saveDraft' : 'editor.save')}
+            onSubmit={submitForm}
+          />
+        }>
+        {isLocked && (
+          <Banner icon="lock-outline" message={t('editor.locked')} />
+        )}
+        <FormField
+          name="title"
+          label={t('fields.title')}
+          placeholder={t('editor.titlePlaceholder')}
+          returnKeyType="done"
+          editable={!isLocked}
+        />
+        <CustomerField
+          isDisabled={isLocked}
+          onAddCustomer={setUnsavedCustomer}
+        />
+        <FormField
+          name="site"
+          as={AddressField}
+          label={t('fields.site')}
+          isAddressLocked={isLocked}
+        />
+        <FormField
+          name="scheduledAt"
+          as={DateTimeField}
+          label={t('fields.scheduledAt')}
+          isDisabled={isLocked}
+          value={new Date(formik.values.scheduledAt)}
+          onChange={date =>
+            formik.setFieldValue('scheduledAt', date.toISOString())
+          }
+        />
+        <AssigneeField isDisabled={isLocked} isOptional={!job?.assigneeId} />
+        <FormField
+          name="notes"
+          label={t('fields.notes')}
+          placeholder={t('editor.notesPlaceholder')}
+          hint={t('editor.notesHint')}
+          isOptional
+          multiline
+        />
+      </FormScreen>
+      {discardSheet}
+    </FormikProvider>
+  );
+};
+
+export default JobForm;
