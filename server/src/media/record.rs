@@ -129,14 +129,14 @@ impl MediaRecord {
         Some(self.format_file_key(file, sha256))
     }
 
-    /// The key holds the content's hash, so concurrent writers never replace a file with other bytes.
+    /// The key holds 128 bits of the content's hash, so concurrent writers never replace a file with other bytes.
     pub(super) fn format_file_key(&self, file: MediaFile, sha256: &str) -> String {
         let extension = match (file, self.kind) {
             (MediaFile::Thumbnail, _) | (_, MediaKind::Photo) => "jpg",
             (_, MediaKind::Video) => "mp4",
         };
         let prefix = format_media_prefix(self.business_id, self.id);
-        format!("{prefix}{}-{sha256}.{extension}", file.get_name())
+        format!("{prefix}{}-{sha256:.32}.{extension}", file.get_name())
     }
 
     /// The file to show at full size: none while a video waits for its stamp.
