@@ -14,3 +14,14 @@ CREATE TABLE review_entries (
 CREATE INDEX review_entries_business_idx ON review_entries (business_id, created_at DESC, id DESC) WHERE reviewed_at IS NULL;
 CREATE INDEX review_entries_media_idx ON review_entries (media_id);
 CREATE INDEX review_entries_shift_idx ON review_entries (shift_id);
+
+-- An entry follows the history window of its job or shift. The planner inlines this function.
+CREATE FUNCTION list_visible_review_entries(caller_business_id uuid, history_cutoff timestamptz)
+RETURNS SETOF review_entries LANGUAGE sql STABLE AS $$
+    SELECT entry.* FROM review_entries AS entry
+    LEFT JOIN jobs ON jobs.id = entry.job_id
+    LEFT JOIN shifts ON shifts.id = entry.shift_id
+    WHERE entry.business_id = caller_business_id
+      AND (is_job_visible(jobs, caller_business_id, NULL, history_cutoff)
+           OR is_shift_visible(shifts, caller_business_id, NULL, history_cutoff))
+$$;

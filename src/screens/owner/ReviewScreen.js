@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '@api/errorMessages';
-import {isNetworkError} from '@api/errors';
 import {
   useGetReviewsInfiniteQuery,
   useUpdateReviewMutation,
@@ -12,7 +11,7 @@ import Footer from '@components/layout/Footer';
 import Screen from '@components/layout/Screen';
 import ScreenHeader from '@components/layout/ScreenHeader';
 import PagedList from '@components/lists/PagedList';
-import {usePagedItems} from '@hooks/usePagedItems';
+import {usePagedListProps} from '@hooks/usePagedListProps';
 import {useToast} from '@providers/ToastProvider';
 import OfflineBanner from '@screens/shared/OfflineBanner';
 import ReviewCard from './review/ReviewCard';
@@ -20,8 +19,7 @@ import ReviewCard from './review/ReviewCard';
 const ReviewScreen = ({navigation}) => {
   const {t} = useTranslation('proof');
   const {showError} = useToast();
-  const query = useGetReviewsInfiniteQuery();
-  const {items, hiddenCount, loadNextPage} = usePagedItems(query);
+  const {items, ...listProps} = usePagedListProps(useGetReviewsInfiniteQuery());
   const [updateReview, update] = useUpdateReviewMutation();
   // In the order marked. They leave the list before the refetch arrives.
   const [reviewedIds, setReviewedIds] = useState([]);
@@ -43,6 +41,7 @@ const ReviewScreen = ({navigation}) => {
       <ScreenHeader title={t('review.title')} />
       <OfflineBanner />
       <PagedList
+        {...listProps}
         items={items.filter(entry => !reviewedIds.includes(entry.id))}
         extraData={busyId}
         renderItem={({item}) => (
@@ -53,14 +52,6 @@ const ReviewScreen = ({navigation}) => {
             onMarkReviewed={() => setReviewed(item.id, true)}
           />
         )}
-        isLoading={!query.data && query.isFetching}
-        error={query.error && getErrorMessage(query.error)}
-        isOffline={Boolean(query.error) && isNetworkError(query.error)}
-        onRefresh={query.refetch}
-        hasNextPage={query.hasNextPage}
-        isLoadingNextPage={query.isFetchingNextPage}
-        onLoadNextPage={loadNextPage}
-        hiddenCount={hiddenCount}
         onUpgrade={() => navigation.navigate('Plan')}
         emptyState={
           <EmptyState
