@@ -65,7 +65,7 @@ pub fn read_csv(mut input: impl BufRead, rows: &mut RowWriter) -> anyhow::Result
         }
         let coordinates = parse_coordinate(get_field(lat)).zip(parse_coordinate(get_field(lon)));
         rows.write_record(&SourceRecord {
-            house_number: get_field(number).to_owned(),
+            house_number: remove_thousands_separator(get_field(number)),
             street: get_field(street).to_owned(),
             city: get_field(city).to_owned(),
             region: get_field(region).to_owned(),
@@ -125,4 +125,19 @@ impl Header {
 /// A coordinate is below 1,000, so a comma in it can only be a decimal comma.
 fn parse_coordinate(text: &str) -> Option<f64> {
     text.trim().replace(',', ".").replace('−', "-").parse().ok()
+}
+
+/// A spreadsheet's number format turns 1012 into `1,012`, which would otherwise be read as a list.
+fn remove_thousands_separator(text: &str) -> String {
+    match text
+        .trim()
+        .split_once([',', '.', ' ', '\u{a0}', '\u{202f}'])
+    {
+        Some((thousands, rest))
+            if thousands.len() <= 2 && rest.len() == 3 && rest.parse::<u16>().is_ok() =>
+        {
+            format!("{thousands}{rest}")
+        }
+        _ => text.to_owned(),
+    }
 }

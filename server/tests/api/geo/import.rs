@@ -46,6 +46,13 @@ async fn import_reads_semicolons_and_decimal_commas_under_a_title(pool: PgPool) 
 }
 
 #[sqlx::test]
+async fn import_reads_a_house_number_with_a_thousands_separator(pool: PgPool) {
+    let content = format!("{CSV_HEADER}\n-122.26,37.86,\"2,550\",DANA ST,BERKELEY,");
+
+    assert_imports_dana_street(pool, "region.csv", content).await;
+}
+
+#[sqlx::test]
 async fn import_reads_line_delimited_geojson(pool: PgPool) {
     assert_imports_dana_street(pool, "region.geojson", DANA_FEATURE).await;
 }
