@@ -131,8 +131,14 @@ const createApi = (apiUrl = API_URL) => {
 
     /** Lets the business e-mail other people. */
     confirmEmail: async owner => {
+      // The mail directory outlives a dropped database.
+      const skipCount = mail.listMessages(owner.email).length;
       await request(owner, 'POST /me/email-confirmation/code');
-      const {body} = await mail.waitForMessage(owner.email, /confirm/i);
+      const {body} = await mail.waitForMessage(
+        owner.email,
+        /confirm/i,
+        skipCount,
+      );
       const [code] = body.match(/^\w{4}-\w{4}/m);
       await request(owner, 'POST /me/email-confirmation', {code});
     },

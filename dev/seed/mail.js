@@ -44,12 +44,13 @@ const mail = {
       .filter(({to}) => to?.includes(email))
       .sort((first, second) => first.sentAtMs - second.sentAtMs),
 
-  /** Resolves to the newest message to `email` whose subject matches. */
-  waitForMessage: async (email, subjectPattern = /./) => {
+  /** Resolves to the newest message to `email` whose subject matches, ignoring the oldest `skipCount`. */
+  waitForMessage: async (email, subjectPattern = /./, skipCount = 0) => {
     const deadline = Date.now() + TIMEOUT_MS;
     while (Date.now() < deadline) {
       const message = mail
         .listMessages(email)
+        .slice(skipCount)
         .findLast(({subject}) => subjectPattern.test(subject));
       if (message) {
         return message;
