@@ -20,6 +20,13 @@ const isReflectedInCache = ({type, sentAtMs}, state) =>
       isQueryNewerThan(state.api.queries[queryCacheKey], sentAtMs),
     );
 
+/** A query has no tags until its first request ends, so it could still be affected. */
+const hasUntaggedRequest = ({api}) =>
+  Object.entries(api.queries).some(
+    ([cacheKey, {status}]) =>
+      status === 'pending' && !api.provided.keys[cacheKey],
+  );
+
 /** A running job's photos stay on the phone, so that the reference overlay works offline. */
 const isFileInUse = ({type, payload}, state) =>
   type === EntryType.mediaUpload &&
@@ -45,6 +52,9 @@ export const connectQueue = ({services, store}, queue, queryCache) => {
 
   const removeReflectedEntries = async () => {
     const state = store.getState();
+    if (hasUntaggedRequest(state)) {
+      return;
+    }
     const ids = queue
       .getEntries()
       .filter(({id, status}) => status === 'sent' && !expiringIds.has(id))

@@ -30,7 +30,8 @@ const buildPingBatches = (pings, isDue) => {
   const batch = pings
     .filter(({payload}) => payload.shiftId === shiftId)
     .slice(-MAX_PINGS_PER_REQUEST);
-  return batch.length > 0 ? [batch] : [];
+  // A due ping that does not fit waits for the backoff of those that do.
+  return batch.some(isDue) ? [batch] : [];
 };
 
 /**
