@@ -28,6 +28,7 @@ const VARIANTS = Object.entries(LAYOUTS)
 /** Seeds the demo business on first use, and resolves to its accounts by login name. */
 const loadDemo = async api => {
   if (!(await hasDemo(api))) {
+    test.slow();
     await seedDemo(api);
   }
   const accounts = {};
