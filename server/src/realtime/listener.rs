@@ -4,7 +4,7 @@ use std::convert::Infallible;
 use std::time::Duration;
 
 use sqlx::postgres::PgListener;
-use tokio::time::{interval, sleep, timeout};
+use tokio::time::{Instant, interval_at, sleep, timeout};
 
 use super::events::CHANNEL;
 use crate::AppState;
@@ -31,7 +31,7 @@ async fn listen_until_failure(state: &AppState) -> anyhow::Result<Infallible> {
     listener.listen(CHANNEL).await?;
     state.hub.announce_listener();
 
-    let mut probe_timer = interval(PROBE_INTERVAL);
+    let mut probe_timer = interval_at(Instant::now() + PROBE_INTERVAL, PROBE_INTERVAL);
     loop {
         tokio::select! {
             // `recv` would reconnect silently and hide the lost events.

@@ -8,10 +8,12 @@ mod events;
 mod export;
 mod hours;
 mod lists;
+mod live_map;
 mod pings;
 mod records;
 mod route;
 
+pub use calendar::find_day_start;
 pub use closing::{close_expired_shifts, end_open_shift};
 pub use pings::LocationPing;
 pub use records::is_on_shift;
@@ -28,6 +30,7 @@ pub fn create_router() -> OpenApiRouter<crate::AppState> {
         .routes(routes!(corrections::correct_shift))
         .routes(routes!(corrections::add_missed_shift))
         .routes(routes!(pings::create_pings))
+        .routes(routes!(live_map::get_live_map))
         .routes(routes!(hours::get_hours))
         .routes(routes!(hours::get_timesheet))
         .routes(routes!(export::export_hours))

@@ -9,7 +9,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::records::MAX_OPEN_DURATION;
-use crate::http::caller::{read_bearer_token, verify_access_token};
+use crate::http::caller::AccessToken;
 use crate::http::{Json, Staff};
 use crate::position::Position;
 use crate::realtime::CHANNEL;
@@ -58,10 +58,10 @@ impl LocationPing {
     responses((status = OK, body = PingReceipt)))]
 pub async fn create_pings(
     State(state): State<AppState>,
+    AccessToken(session_id): AccessToken,
     mut parts: Parts,
     body: Result<Json<PingBatch>>,
 ) -> Result<Json<PingReceipt>> {
-    let session_id = verify_access_token(&state, read_bearer_token(&parts)?)?.claims;
     let result = async { insert_pings(&state, session_id, body?.0).await }.await;
     if let Err(Error::Refused { .. } | Error::Validation(_)) = result {
         // The statement authorizes without saying why it refused. A 401 or 403 takes precedence.
