@@ -119,8 +119,21 @@ export const buildMedia = ({id = randomUUID(), ...overrides} = {}) => ({
 export const buildShift = overrides => ({
   id: randomUUID(),
   userId: STAFF_MEMBER.id,
+  userName: STAFF_MEMBER.name,
   startedAt: getCurrentTime(),
   endedAt: null,
   minutes: null,
+  flags: [],
+  startEvent: null,
+  endEvent: null,
   ...overrides,
 });
+
+/** @returns {import('@api/schema').Shift} Monday 11 January 2027, 08:00 to 16:00 in the business's time zone. */
+export const buildClosedShift = overrides =>
+  buildShift({
+    startedAt: '2027-01-11T16:00:00Z',
+    endedAt: '2027-01-12T00:00:00Z',
+    minutes: 480,
+    ...overrides,
+  });

@@ -2,6 +2,7 @@ import {agendaApi} from '@api/agenda';
 import {profileApi} from '@api/profile';
 import {createCapturePipeline} from './capturePipeline';
 import {startJobAlerts} from './jobAlerts';
+import {startLiveUpdates} from './liveUpdates';
 import {startQueryCache} from './queryCache';
 import {connectQueue} from './queue/connectQueue';
 import {loadOfflineQueue} from './queue/offlineQueue';
@@ -40,6 +41,7 @@ export const startUserRuntime = async (runtime, user) => {
     queryCache.stop,
     subscribeToOfflineQueries(runtime, user.role),
     connectQueue(runtime, queue, queryCache),
+    startLiveUpdates(runtime),
   ];
   if (user.role === 'staff') {
     stopFunctions.push(
