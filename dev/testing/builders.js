@@ -46,6 +46,15 @@ export const buildBusiness = overrides => ({
   ...overrides,
 });
 
+/** @returns {import('@api/schema').Invite} */
+export const buildInvite = overrides => ({
+  id: randomUUID(),
+  code: 'ABCD2345',
+  email: 'jun@example.com',
+  expiresAt: '2027-01-19T12:00:00Z',
+  ...overrides,
+});
+
 /** @returns {import('@api/schema').Job} Assigned to `STAFF_MEMBER`, scheduled for now. */
 export const buildJob = overrides => ({
   id: randomUUID(),

@@ -20,8 +20,7 @@ export const {
   endpoints: build => ({
     getPlan: build.query({
       queryFn: (_, {extra}) => toQueryResult(extra.billing.getPlan()),
-      // Seat usage changes with the staff and the invites.
-      providesTags: ['Plan', 'Staff', 'Invite'],
+      providesTags: ['Plan'],
     }),
     purchaseTier: build.mutation({
       queryFn: (tier, {extra}) => toQueryResult(extra.billing.purchase(tier)),

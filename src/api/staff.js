@@ -51,29 +51,28 @@ export const {
     }),
     deactivateStaffMember: build.mutation({
       query: id => ({method: 'POST', url: `/staff/${id}/deactivate`}),
-      invalidatesTags: ['Staff', 'Shift', 'LiveMap'],
+      invalidatesTags: ['Staff', 'Plan', 'Shift', 'LiveMap'],
     }),
     reactivateStaffMember: build.mutation({
       query: id => ({method: 'POST', url: `/staff/${id}/reactivate`}),
-      invalidatesTags: ['Staff'],
+      invalidatesTags: ['Staff', 'Plan'],
     }),
     reassignOpenJobs: build.mutation({
       queryFn: (reassignment, {extra}) =>
         toQueryResult(reassignOpenJobs(extra.apiClient, reassignment)),
       invalidatesTags: ['Job', 'LiveMap'],
     }),
-    // Redemption turns an invite into a staff member.
     getInvites: build.query({
       query: () => '/invites',
-      providesTags: ['Invite', 'Staff'],
+      providesTags: ['Invite'],
     }),
     createInvite: build.mutation({
       query: data => ({method: 'POST', url: '/invites', data}),
-      invalidatesTags: ['Invite'],
+      invalidatesTags: ['Invite', 'Plan'],
     }),
     revokeInvite: build.mutation({
       query: id => ({method: 'DELETE', url: `/invites/${id}`}),
-      invalidatesTags: ['Invite'],
+      invalidatesTags: ['Invite', 'Plan'],
     }),
   }),
 });

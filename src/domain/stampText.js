@@ -6,7 +6,7 @@ const formatCoordinate = degrees =>
 
 const padTwoDigits = value => String(value).padStart(2, '0');
 
-const formatUtcOffset = offsetMinutes => {
+export const formatUtcOffset = offsetMinutes => {
   const sign = offsetMinutes < 0 ? '-' : '+';
   const hours = padTwoDigits(Math.floor(Math.abs(offsetMinutes) / 60));
   return `UTC${sign}${hours}:${padTwoDigits(Math.abs(offsetMinutes) % 60)}`;

@@ -26,7 +26,7 @@ export const ROUTES = {
   ...shiftsRoutes,
 };
 
-const PUBLIC_PATH_PATTERN = /^\/(auth\/|files\/|invites\/redeem)/;
+const PUBLIC_PATH_PATTERN = /^\/(auth\/|files\/|invites\/(redeem|check))/;
 
 const countParameters = route => route.split('{').length;
 

@@ -1,0 +1,43 @@
+import {useMemo} from 'react';
+import {useGetTimeZonesQuery} from '@api/account';
+import {getErrorMessage} from '@api/errorMessages';
+import SelectField from '@components/forms/SelectField';
+import {formatUtcOffset} from '@domain/stampText';
+
+/** `Los Angeles, America` for `America/Los_Angeles`. */
+const formatTimeZone = name =>
+  name.replace(/_/g, ' ').split('/').reverse().join(', ');
+
+/** @param {{value: string}} props Other props reach the `SelectField`. */
+const TimeZoneField = props => {
+  const {data, error, isFetching, refetch} = useGetTimeZonesQuery();
+  const options = useMemo(
+    () =>
+      (data?.items ?? []).map(({name, utcOffsetMinutes}) => ({
+        value: name,
+        label: formatTimeZone(name),
+        description: formatUtcOffset(utcOffsetMinutes),
+      })),
+    [data],
+  );
+
+  return (
+    <SelectField
+      icon="clock-outline"
+      options={options}
+      valueLabel={formatTimeZone(props.value)}
+      sheetProps={
+        data
+          ? undefined
+          : {
+              isLoading: isFetching,
+              error: error && getErrorMessage(error),
+              onRetry: refetch,
+            }
+      }
+      {...props}
+    />
+  );
+};
+
+export default TimeZoneField;
