@@ -1,8 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-/** @param {string | RegExp} name */
-export const pressButton = async name => {
-  const button = await screen.findByRole('button', {name});
+/**
+ * @param {string | RegExp} name
+ * @param {string} [role] For a tab or a switch.
+ */
+export const pressButton = async (name, role = 'button') => {
+  const button = await screen.findByRole(role, {name});
   await act(async () => fireEvent.press(button));
 };
 
@@ -17,3 +20,10 @@ export const fillFields = async textsByLabel => {
 /** @returns {unknown[]} The body of each request that `route` received. */
 export const listRequestBodies = (server, route) =>
   server.listRequests(route).map(({body}) => body);
+
+/** Sends the app to the background, runs `whileAway`, and brings it back. */
+export const leaveAndReturn = async ({appLifecycle}, whileAway) => {
+  await act(async () => appLifecycle.setActive(false));
+  whileAway?.();
+  await act(async () => appLifecycle.setActive(true));
+};

@@ -2,22 +2,32 @@ import {startRuntime} from '../../src/runtime';
 import {createFakeServer} from '../fakes/server/fakeServer';
 import {createSession} from '../fakes/server/sessionRoutes';
 import {createFakeServices} from '../fakes/services';
+import {listContractViolations} from './apiContract';
 
 const runningRuntimes = new Set();
+const contractViolations = new Set();
 
 afterEach(async () => {
   await Promise.all([...runningRuntimes].map(runtime => runtime.stop()));
   runningRuntimes.clear();
+  const violations = [...contractViolations];
+  contractViolations.clear();
+  expect(violations).toEqual([]);
 });
 
 /**
- * A fake server, and fake device services that talk to it.
+ * A fake server, and fake device services that talk to it. An exchange that
+ * differs from `server/openapi.json` fails the test.
  *
  * @param {object} [state] The server's records, such as `{jobs: [buildJob()]}`.
  * @param {Partial<import('@services/types').Services>} [serviceOverrides]
  */
 export const createTestEnvironment = (state, serviceOverrides) => {
-  const server = createFakeServer(state);
+  const server = createFakeServer(state, exchange =>
+    listContractViolations(exchange).forEach(violation =>
+      contractViolations.add(violation),
+    ),
+  );
   const services = createFakeServices({
     httpAdapter: server.adapter,
     ...serviceOverrides,

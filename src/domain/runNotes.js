@@ -1,6 +1,6 @@
 import {object, string} from 'yup';
 
-const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 2000;
 
 export const BLOCKER_REASONS = ['no_access', 'unsafe', 'no_gps', 'other'];
 

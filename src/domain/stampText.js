@@ -29,6 +29,12 @@ export const formatStampTime = (date, utcOffsetMinutes) => {
 /**
  * The accuracy is rounded up, so the stamp never claims more than was measured.
  *
+ * @param {{lat: number, lon: number, accuracyM: number}} fix
+ */
+export const formatStampPosition = ({lat, lon, accuracyM}) =>
+  `${formatCoordinate(lat)}, ${formatCoordinate(lon)} ±${Math.ceil(accuracyM)} m`;
+
+/**
  * @param {object} stamp
  * @param {{lat: number, lon: number, accuracyM: number}} stamp.fix
  * @param {string} stamp.addressText
@@ -42,7 +48,7 @@ export const formatStampText = ({
   utcOffsetMinutes,
 }) =>
   [
-    `${formatCoordinate(fix.lat)}, ${formatCoordinate(fix.lon)} ±${Math.ceil(fix.accuracyM)} m`,
+    formatStampPosition(fix),
     addressText,
     formatStampTime(capturedAt, utcOffsetMinutes),
   ].join(' · ');

@@ -94,21 +94,24 @@ export const startQueryCache = async ({services, store}, userId) => {
     return storage.writeRecord('queries', queries);
   };
 
-  const unsubscribe = observeStore(
-    store,
-    state => state.api.queries,
-    () => {
-      saveTimer ??= setTimeout(
-        () => saveQueries().catch(logError),
-        SAVE_DELAY_MS,
-      );
-    },
-  );
+  const savePendingChanges = () => saveTimer && saveQueries().catch(logError);
+
+  const unsubscribeFunctions = [
+    observeStore(
+      store,
+      state => state.api.queries,
+      () => {
+        saveTimer ??= setTimeout(savePendingChanges, SAVE_DELAY_MS);
+      },
+    ),
+    // The system can pause timers and then kill a background app.
+    services.appLifecycle.subscribe(savePendingChanges),
+  ];
 
   return {
     saveQueries,
     stop: () => {
-      unsubscribe();
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
       clearTimeout(saveTimer);
       return storage.waitForWrites();
     },

@@ -8,20 +8,17 @@ import {connectQueue} from './queue/connectQueue';
 import {loadOfflineQueue} from './queue/offlineQueue';
 import {startShiftTracker} from './shiftTracker';
 
-/** Kept current and cached whichever screen is open, because offline work needs them. */
-const OFFLINE_QUERIES_BY_ROLE = {
-  owner: () => [],
-  staff: () => [
-    agendaApi.endpoints.getAgenda.initiate(),
-    agendaApi.endpoints.getCurrentShift.initiate(),
-  ],
-};
+const STAFF_ENDPOINTS = [
+  agendaApi.endpoints.getAgenda,
+  agendaApi.endpoints.getCurrentShift,
+];
 
+/** Keeps what offline work needs current and cached, whichever screen is open. */
 const subscribeToOfflineQueries = ({store}, role) => {
   const subscriptions = [
-    profileApi.endpoints.getProfile.initiate(),
-    ...OFFLINE_QUERIES_BY_ROLE[role](),
-  ].map(store.dispatch);
+    profileApi.endpoints.getProfile,
+    ...(role === 'staff' ? STAFF_ENDPOINTS : []),
+  ].map(endpoint => store.dispatch(endpoint.initiate()));
   return () => subscriptions.forEach(query => query.unsubscribe());
 };
 
