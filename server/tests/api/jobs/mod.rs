@@ -1,1 +1,8 @@
-
+mod concurrency;
+mod editing;
+mod field_work;
+mod history_window;
+mod listing;
+pub mod support;
+mod transitions;
+mod visibility;
