@@ -12,6 +12,8 @@ CREATE TABLE review_entries (
     reviewed_at timestamptz
 );
 CREATE INDEX review_entries_business_idx ON review_entries (business_id, created_at DESC, id DESC) WHERE reviewed_at IS NULL;
+CREATE INDEX review_entries_job_idx ON review_entries (job_id);
+CREATE INDEX review_entries_job_event_idx ON review_entries (job_event_id);
 CREATE INDEX review_entries_media_idx ON review_entries (media_id);
 CREATE INDEX review_entries_shift_idx ON review_entries (shift_id);
 

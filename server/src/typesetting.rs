@@ -14,18 +14,20 @@ use typst_as_lib::typst_kit_options::TypstKitFontOptions;
 use typst_as_lib::{TypstEngine, TypstWorld};
 use typst_layout::PagedDocument;
 
-const EMBEDDED_FONTS: [&[u8]; 5] = [
-    include_bytes!("../../assets/fonts/Nunito-Regular.ttf"),
-    include_bytes!("../../assets/fonts/Nunito-SemiBold.ttf"),
-    include_bytes!("../../assets/fonts/Poppins-Medium.ttf"),
-    include_bytes!("../../assets/fonts/Poppins-Regular.ttf"),
-    include_bytes!("../../assets/fonts/Poppins-SemiBold.ttf"),
+/// By file name. The verification page serves the same bytes.
+#[rustfmt::skip]
+pub const BUNDLED_FONTS: [(&str, &[u8]); 5] = [
+    ("Nunito-Regular.ttf", include_bytes!("../../assets/fonts/Nunito-Regular.ttf")),
+    ("Nunito-SemiBold.ttf", include_bytes!("../../assets/fonts/Nunito-SemiBold.ttf")),
+    ("Poppins-Medium.ttf", include_bytes!("../../assets/fonts/Poppins-Medium.ttf")),
+    ("Poppins-Regular.ttf", include_bytes!("../../assets/fonts/Poppins-Regular.ttf")),
+    ("Poppins-SemiBold.ttf", include_bytes!("../../assets/fonts/Poppins-SemiBold.ttf")),
 ];
 
 /// Has no file resolver, so a template can read nothing but its inputs.
 static ENGINE: LazyLock<TypstEngine> = LazyLock::new(|| {
     TypstEngine::builder()
-        .fonts(EMBEDDED_FONTS)
+        .fonts(BUNDLED_FONTS.map(|(_, bytes)| bytes))
         .search_fonts_with(TypstKitFontOptions::new())
         .build()
 });

@@ -20,8 +20,9 @@ pub use record::{
     IntegrityStatus, MediaFile, MediaKind, MediaPhase, MediaRecord, ProcessingState, ReviewFlag,
     find_media_record, find_visible_media_record, list_media_records,
 };
+pub use signature::{is_signature_valid, sign_payload};
 pub use stamping::stamp_pending_videos;
-pub use thumbnail::{decode_image, encode_jpeg};
+pub use thumbnail::{THUMBNAIL_SIZE_PX, decode_image, encode_jpeg};
 
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
