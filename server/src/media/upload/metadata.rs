@@ -37,8 +37,8 @@ pub struct MediaMetadata {
     /// Stored verbatim.
     stamp_text: String,
     sha256: String,
-    #[serde(default)]
-    is_mock_location: bool,
+    /// Null when the platform does not report it.
+    is_mock_location: Option<bool>,
     /// The phone's time at the start of this attempt.
     sent_at: DateTime<Utc>,
 }
@@ -85,7 +85,10 @@ impl MediaMetadata {
         let clock_skew = (self.sent_at - receipt.started_at).abs();
         let review_flags = [
             (ReviewFlag::OffSite, is_off_site(distance_m)),
-            (ReviewFlag::MockLocation, self.is_mock_location),
+            (
+                ReviewFlag::MockLocation,
+                self.is_mock_location == Some(true),
+            ),
             (ReviewFlag::ClockSkew, clock_skew > MAX_CLOCK_SKEW),
             (
                 ReviewFlag::UploadedAfterUnassignment,
