@@ -1,8 +1,7 @@
-#![allow(dead_code)]
-
 mod address_backfill;
 mod deletion;
 mod integrity;
+mod listing;
 mod photo;
 mod review_flags;
 pub mod support;
@@ -38,6 +37,21 @@ pub async fn start_visit(pool: PgPool) -> Visit {
 }
 
 impl Visit {
+    /// A visit with one uploaded photo.
+    pub async fn with_photo(pool: PgPool) -> (Self, support::Upload) {
+        let visit = start_visit(pool).await;
+        let photo = support::build_photo(visit.job_id);
+        photo.save(&visit.staff).await;
+        (visit, photo)
+    }
+
+    pub async fn download_image(&self, url: &serde_json::Value) -> image::RgbImage {
+        let response = self.owner.get(url.as_str().unwrap()).await;
+        image::load_from_memory(&response.bytes)
+            .unwrap()
+            .into_rgb8()
+    }
+
     pub async fn find_record(&self, media_id: Uuid) -> Option<MediaRecord> {
         find_media_record(&self.app.state.pool, media_id)
             .await

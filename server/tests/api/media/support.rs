@@ -33,7 +33,7 @@ pub fn build_upload(job_id: Uuid, kind: &str, file: Vec<u8>) -> Upload {
         "id": Uuid::now_v7(), "jobId": job_id, "kind": kind, "phase": "before",
         "capturedAt": START_TIME, "sentAt": START_TIME, "lat": SITE.lat, "lon": SITE.lon,
         "accuracyM": 6, "address": "418 Alder Street, Eastbrook", "stampText": STAMP_TEXT,
-        "sha256": hash_bytes(&file), "isMockLocation": false,
+        "sha256": hash_bytes(&file), "isMockLocation": null,
     });
     Upload { metadata, file }
 }

@@ -4,11 +4,11 @@ use futures_util::{future, stream};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::start_visit;
 use super::support::{
     STAMP_TEXT, Upload, alter_stored_file, break_storage, build_photo, find_file_path,
     generate_jpeg, hash_bytes, send_multipart,
 };
+use super::{Visit, start_visit};
 
 fn replace_file(upload: &Upload, file: Vec<u8>) -> Upload {
     let metadata = upload.metadata.clone();
@@ -46,9 +46,7 @@ async fn replay_returns_the_first_result(pool: PgPool) {
 
 #[sqlx::test]
 async fn same_id_with_other_content_returns_422(pool: PgPool) {
-    let visit = start_visit(pool).await;
-    let photo = build_photo(visit.job_id);
-    photo.save(&visit.staff).await;
+    let (visit, photo) = Visit::with_photo(pool).await;
 
     let response = photo.with("lat", 44.0521).send(&visit.staff).await;
 
@@ -103,9 +101,7 @@ async fn concurrent_attempts_keep_the_verified_file(pool: PgPool) {
 
 #[sqlx::test]
 async fn replay_does_not_overwrite_a_file_that_was_once_verified(pool: PgPool) {
-    let visit = start_visit(pool).await;
-    let photo = build_photo(visit.job_id);
-    photo.save(&visit.staff).await;
+    let (visit, photo) = Visit::with_photo(pool).await;
     alter_stored_file(&visit.app, photo.get_id(), MediaFile::Original).await;
     visit.check_integrity(photo.get_id()).await;
 
