@@ -1,5 +1,3 @@
-import {getCountries} from 'libphonenumber-js/max';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useUpdateBusinessMutation} from '@api/account';
 import FormField from '@components/forms/FormField';
@@ -10,21 +8,16 @@ import {useProfile} from '@hooks/useProfile';
 import AccountForm from '@screens/shared/account/AccountForm';
 import {useEditorForm} from '@screens/shared/account/useEditorForm';
 import {formatPhone} from '@utils/formatPerson';
+import CountryField from './businessDetails/CountryField';
 import LogoCard from './businessDetails/LogoCard';
 import TimeZoneField from './businessDetails/TimeZoneField';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-const listCountryOptions = t =>
-  getCountries()
-    .map(value => ({value, label: t(`countries.${value}`)}))
-    .sort((first, second) => first.label.localeCompare(second.label));
-
 const BusinessDetailsScreen = () => {
   const {t} = useTranslation('settings');
   const {business} = useProfile();
   const [updateBusiness] = useUpdateBusinessMutation();
-  const countryOptions = useMemo(() => listCountryOptions(t), [t]);
 
   const {formik, linkInput, discardSheet} = useEditorForm({
     initialValues: {
@@ -72,11 +65,9 @@ const BusinessDetailsScreen = () => {
       <SectionHeading title={t('business.region')} />
       <FormField
         name="country"
-        as={SelectField}
-        icon="earth"
+        as={CountryField}
         label={t('business.country')}
         hint={t('business.countryHint')}
-        options={countryOptions}
       />
       <FormField
         name="timeZone"

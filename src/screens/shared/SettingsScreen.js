@@ -2,9 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Text from '@components/base/Text';
-import Avatar from '@components/display/Avatar';
 import Banner from '@components/feedback/Banner';
-import Card from '@components/layout/Card';
 import Screen from '@components/layout/Screen';
 import ScreenHeader from '@components/layout/ScreenHeader';
 import ScrollContent from '@components/layout/ScrollContent';
@@ -16,6 +14,7 @@ import PlanExpiryBanner from '@screens/owner/plan/PlanExpiryBanner';
 import EmailConfirmationSheet from './account/EmailConfirmationSheet';
 import OfflineBanner from './OfflineBanner';
 import LocationRow from './settings/LocationRow';
+import ProfileCard from './settings/ProfileCard';
 import SettingsGroup from './settings/SettingsGroup';
 import SignOutRow from './settings/SignOutRow';
 import ThemeRow from './settings/ThemeRow';
@@ -76,15 +75,10 @@ const SettingsScreen = () => {
       />
       <OfflineBanner />
       <ScrollContent>
-        <Card isDivided>
-          <ListRow
-            leading={<Avatar id={user.id} name={user.name} size={52} />}
-            label={user.name}
-            description={user.email}
-            aria-label={`${t('profile.title')}: ${user.name}`}
-            onPress={() => navigation.navigate('Profile')}
-          />
-        </Card>
+        <ProfileCard
+          user={user}
+          onPress={() => navigation.navigate('Profile')}
+        />
         {isOwner && <OwnerSettings profile={profile} />}
         <SettingsGroup title={t('groups.phone')}>
           <LocationRow isOwner={isOwner} />

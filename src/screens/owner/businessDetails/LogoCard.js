@@ -69,7 +69,7 @@ const LogoCard = () => {
       </Row>
       <ButtonRow>
         <Button
-          variant="tonal"
+          variant="outline"
           isCompact
           icon={isLocked ? 'lock-outline' : undefined}
           label={t(logoUri ? 'logo.change' : 'logo.add')}

@@ -3,6 +3,8 @@ import {useGetTimeZonesQuery} from '@api/account';
 import {getErrorMessage} from '@api/errorMessages';
 import SelectField from '@components/forms/SelectField';
 import {formatUtcOffset} from '@domain/stampText';
+import {useServices} from '@providers/ServicesProvider';
+import {sortRegionOptions} from './regionOptions';
 
 /** `Los Angeles, America` for `America/Los_Angeles`. */
 const formatTimeZone = name =>
@@ -10,15 +12,19 @@ const formatTimeZone = name =>
 
 /** @param {{value: string}} props Other props reach the `SelectField`. */
 const TimeZoneField = props => {
+  const {locale} = useServices();
   const {data, error, isFetching, refetch} = useGetTimeZonesQuery();
   const options = useMemo(
     () =>
-      (data?.items ?? []).map(({name, utcOffsetMinutes}) => ({
-        value: name,
-        label: formatTimeZone(name),
-        description: formatUtcOffset(utcOffsetMinutes),
-      })),
-    [data],
+      sortRegionOptions(
+        (data?.items ?? []).map(({name, utcOffsetMinutes}) => ({
+          value: name,
+          label: formatTimeZone(name),
+          description: formatUtcOffset(utcOffsetMinutes),
+        })),
+        [props.value, locale.getTimeZone()],
+      ),
+    [data, locale, props.value],
   );
 
   return (
