@@ -2,8 +2,8 @@
 
 use anyhow::Context;
 use chrono::TimeDelta;
-use lettre::Message;
 use lettre::message::{Attachment, MultiPart, SinglePart};
+use lettre::{Address, Message};
 use uuid::Uuid;
 
 use crate::{AppState, Result};
@@ -74,10 +74,10 @@ async fn send_mail(state: &AppState, mail: QueuedMail) -> anyhow::Result<()> {
         // The same on every attempt, so a mail client can drop a repeated message.
         .message_id(Some(format!("<{}@{}>", mail.id, sender.email.domain())))
         .from(sender.clone())
-        .to(mail.recipient.parse()?)
+        .to(mail.recipient.parse::<Address>()?.into())
         .subject(mail.subject);
     if let Some(reply_to) = mail.reply_to {
-        builder = builder.reply_to(reply_to.parse()?);
+        builder = builder.reply_to(reply_to.parse::<Address>()?.into());
     }
     let text = SinglePart::plain(mail.body);
     let message = match (

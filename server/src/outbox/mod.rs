@@ -36,7 +36,7 @@ pub struct MailAttachment {
     pub content_type: &'static str,
 }
 
-#[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum MailOutcome {
     Queued,

@@ -1,1 +1,3 @@
-
+mod details;
+pub mod logo;
+mod plan;

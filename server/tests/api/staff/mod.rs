@@ -1,1 +1,5 @@
-
+mod invites;
+mod members;
+mod redemption;
+mod seats;
+pub mod support;
