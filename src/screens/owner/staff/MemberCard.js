@@ -1,30 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import Avatar from '@components/display/Avatar';
-import StatusBadge from '@components/display/StatusBadge';
 import Card from '@components/layout/Card';
 import {createStyles} from '@theme/index';
 import {formatDuration} from '@utils/formatQuantity';
+import MemberBadge from './MemberBadge';
 import PersonRow from './PersonRow';
-
-const BADGES = {
-  onShift: {tone: 'success', icon: 'circle-medium'},
-  offShift: {tone: 'neutral'},
-  deactivated: {tone: 'cancelled'},
-  deleted: {tone: 'neutral'},
-};
-
-const getMemberState = ({active, isDeleted, shiftStartedAt}) => {
-  if (active) {
-    return shiftStartedAt ? 'onShift' : 'offShift';
-  }
-  return isDeleted ? 'deleted' : 'deactivated';
-};
 
 /** @param {{member: import('@api/schema').StaffMember, weekMinutes?: number, onPress: () => void}} props */
 const MemberCard = ({member, weekMinutes, onPress}) => {
   const styles = useStyles();
   const {t} = useTranslation('staff');
-  const state = getMemberState(member);
   const details = [
     weekMinutes > 0 &&
       t('member.weekHours', {duration: formatDuration(weekMinutes)}),
@@ -44,7 +29,7 @@ const MemberCard = ({member, weekMinutes, onPress}) => {
         }
         title={member.name}
         description={details.filter(Boolean).join(' · ')}
-        badge={<StatusBadge label={t(`states.${state}`)} {...BADGES[state]} />}
+        badge={<MemberBadge member={member} />}
       />
     </Card>
   );
