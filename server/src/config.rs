@@ -56,6 +56,21 @@ impl Config {
     }
 }
 
+/// Names every missing variable in one error.
+pub fn require_settings(names: &[&str]) -> anyhow::Result<()> {
+    let missing_names: Vec<_> = names
+        .iter()
+        .copied()
+        .filter(|name| read_variable(name).is_none())
+        .collect();
+    ensure!(
+        missing_names.is_empty(),
+        "missing settings: {}",
+        missing_names.join(", ")
+    );
+    Ok(())
+}
+
 /// Errors name the variable and never repeat its value, which can be a secret.
 pub fn read_setting<T>(name: &str, parse: fn(&str) -> anyhow::Result<T>) -> anyhow::Result<T> {
     read_optional_setting(name, parse)?.with_context(|| format!("{name} is not set"))
@@ -65,11 +80,16 @@ pub fn read_optional_setting<T>(
     name: &str,
     parse: fn(&str) -> anyhow::Result<T>,
 ) -> anyhow::Result<Option<T>> {
+    read_variable(name)
+        .map(|text| parse(text.trim()).with_context(|| format!("{name} is invalid")))
+        .transpose()
+}
+
+/// A blank value counts as not set.
+fn read_variable(name: &str) -> Option<String> {
     std::env::var(name)
         .ok()
         .filter(|text| !text.trim().is_empty())
-        .map(|text| parse(text.trim()).with_context(|| format!("{name} is invalid")))
-        .transpose()
 }
 
 pub fn parse_value<T>(text: &str) -> anyhow::Result<T>

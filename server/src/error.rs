@@ -148,6 +148,11 @@ impl From<sqlx::Error> for Error {
             (_, Some(state)) if matches!(&state[..2], "08" | "40" | "53" | "57") => {
                 Self::Unavailable(error.into())
             }
+            // A failover has left this connection on a standby.
+            (_, Some("25006")) => Self::Unavailable(error.into()),
+            (_, Some("22008")) => {
+                Self::unprocessable("validation_failed", "a time is out of range")
+            }
             (_, Some("22021" | "22P05")) => {
                 Self::unprocessable("validation_failed", "text must not contain U+0000")
             }

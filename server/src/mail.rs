@@ -2,14 +2,17 @@
 
 use std::time::Duration;
 
-use anyhow::ensure;
+use anyhow::{Context, ensure};
 use futures_util::future::BoxFuture;
+use lettre::transport::smtp::PoolConfig;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use url::Url;
 
 use crate::config::is_loopback;
 
-const SMTP_TIMEOUT: Duration = Duration::from_secs(30);
+const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
+/// lettre times only the TCP connection, so a silent server would otherwise stop all mail.
+const SEND_TIMEOUT: Duration = Duration::from_secs(120);
 
 /// An object-safe form of lettre's `AsyncTransport`.
 pub trait Mailer: Send + Sync {
@@ -22,7 +25,9 @@ where
 {
     fn send_message(&self, message: Message) -> BoxFuture<'_, anyhow::Result<()>> {
         Box::pin(async move {
-            self.send(message).await?;
+            tokio::time::timeout(SEND_TIMEOUT, self.send(message))
+                .await
+                .with_context(|| format!("the SMTP exchange exceeded {SEND_TIMEOUT:?}"))??;
             Ok(())
         })
     }
@@ -40,7 +45,12 @@ pub fn create_smtp_transport(smtp_url: &str) -> anyhow::Result<AsyncSmtpTranspor
         "the URL must use smtps:// or ?tls=required"
     );
     let builder = AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)?;
-    Ok(builder.timeout(Some(SMTP_TIMEOUT)).build())
+    // A pool would reuse a connection whose exchange timed out midway.
+    let pool_config = PoolConfig::new().max_size(0);
+    Ok(builder
+        .timeout(Some(CONNECT_TIMEOUT))
+        .pool_config(pool_config)
+        .build())
 }
 
 #[cfg(test)]

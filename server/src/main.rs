@@ -7,13 +7,28 @@ use std::sync::Arc;
 use clap::Parser;
 use ed25519_dalek::SigningKey;
 use fieldseal_server::clock::SystemClock;
-use fieldseal_server::config::{Config, parse_value, read_optional_setting, read_setting};
+use fieldseal_server::config::{
+    Config, parse_value, read_optional_setting, read_setting, require_settings,
+};
 use fieldseal_server::http::router::{create_openapi_document, create_router};
 use fieldseal_server::storage::Storage;
 use fieldseal_server::{AppState, businesses, database, geo, mail, server};
 use sqlx::PgPool;
 
 const DEFAULT_LISTEN_ADDRESS: (Ipv4Addr, u16) = (Ipv4Addr::LOCALHOST, 3000);
+const REQUIRED_SERVE_SETTINGS: [&str; 11] = [
+    "DATABASE_URL",
+    "FIELDSEAL_PUBLIC_URL",
+    "FIELDSEAL_TOKEN_SECRET",
+    "FIELDSEAL_SIGNING_KEY",
+    "FIELDSEAL_S3_BUCKET",
+    "FIELDSEAL_S3_REGION",
+    "FIELDSEAL_S3_ACCESS_KEY_ID",
+    "FIELDSEAL_S3_SECRET_ACCESS_KEY",
+    "FIELDSEAL_SMTP_URL",
+    "FIELDSEAL_MAIL_FROM",
+    "FIELDSEAL_OPERATOR_EMAIL",
+];
 
 /// The Fieldseal server. Settings come from environment variables.
 #[derive(Parser)]
@@ -77,6 +92,7 @@ async fn serve_api() -> anyhow::Result<()> {
         .with_env_filter(log_filter)
         .init();
 
+    require_settings(&REQUIRED_SERVE_SETTINGS)?;
     let config = Config::from_environment()?;
     let storage = Storage::from_environment()?;
     let mailer = read_setting("FIELDSEAL_SMTP_URL", mail::create_smtp_transport)?;

@@ -37,7 +37,8 @@ pub async fn serve(state: AppState, router: Router, address: SocketAddr) -> anyh
     let server = axum::serve(listener, service)
         .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
     let server = tokio::spawn(server.into_future());
-    tracing::info!(%address, "listening");
+    let public_key = hex::encode(state.config.signing_key.verifying_key().to_bytes());
+    tracing::info!(%address, public_key, "listening");
 
     tokio::select! {
         _ = tokio::signal::ctrl_c() => {}

@@ -59,7 +59,7 @@ pub fn create_incomplete_body_error() -> Error {
 /// The error names the field that could not be read.
 pub fn parse_json<T: DeserializeOwned>(bytes: &[u8]) -> Result<T> {
     let mut deserializer = serde_json::Deserializer::from_slice(bytes);
-    serde_path_to_error::deserialize(&mut deserializer).map_err(|error| {
+    let value = serde_path_to_error::deserialize(&mut deserializer).map_err(|error| {
         let message = error.inner().to_string();
         let missing_field = message
             .strip_prefix("missing field `")
@@ -69,11 +69,15 @@ pub fn parse_json<T: DeserializeOwned>(bytes: &[u8]) -> Result<T> {
             None if error.inner().is_data() => {
                 Error::invalid_field(&error.path().to_string(), "invalid", error.to_string())
             }
-            None => {
-                Error::unprocessable("validation_failed", format!("body is not JSON: {message}"))
-            }
+            None => create_syntax_error(error.into_inner()),
         }
-    })
+    })?;
+    deserializer.end().map_err(create_syntax_error)?;
+    Ok(value)
+}
+
+fn create_syntax_error(error: serde_json::Error) -> Error {
+    Error::unprocessable("validation_failed", format!("body is not JSON: {error}"))
 }
 
 impl From<PathRejection> for Error {

@@ -15,6 +15,7 @@ use tracing::Instrument;
 use uuid::Uuid;
 
 use super::extract::MAX_JSON_BODY_BYTES;
+use super::timeout::limit_idle_time;
 use crate::{AppState, Error};
 
 /// The longest pause between two chunks of a request body.
@@ -33,6 +34,7 @@ pub fn add_middleware(router: Router<AppState>) -> Router<AppState> {
     router
         .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
         .layer(RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT))
+        .layer(from_fn(limit_idle_time))
         .layer(CatchPanicLayer::custom(|_| {
             Error::Internal(anyhow::anyhow!("handler panicked")).into_response()
         }))

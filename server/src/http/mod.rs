@@ -9,6 +9,7 @@ mod openapi;
 pub mod pagination;
 pub mod rate_limit;
 pub mod router;
+mod timeout;
 
 pub use caller::{Caller, Owner, Role, Staff};
 pub use extract::{Json, Path, Query};
