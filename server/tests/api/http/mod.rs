@@ -1,5 +1,14 @@
+mod bodies;
+mod idempotency;
+mod logging;
+mod pagination;
+mod rate_limit;
+
+use std::time::Duration;
+
 use serde_json::json;
 use sqlx::PgPool;
+use sqlx::postgres::PgPoolOptions;
 
 use crate::support::{create_team, create_test_app};
 
@@ -38,4 +47,29 @@ async fn get_readiness_returns_503_without_the_database(pool: PgPool) {
         .get("/ready")
         .await
         .assert_problem(503, "service_unavailable");
+}
+
+#[sqlx::test]
+async fn get_readiness_returns_503_when_the_database_does_not_answer(pool: PgPool) {
+    let options = pool.connect_options().as_ref().clone();
+    let exhausted_pool = PgPoolOptions::new()
+        .max_connections(1)
+        .connect_lazy_with(options);
+    let _connection = exhausted_pool.acquire().await.unwrap();
+    let client = create_test_app(exhausted_pool.clone()).create_anonymous_client();
+
+    // Without the route's timeout, the request would wait 30 s for a connection.
+    let response = tokio::time::timeout(Duration::from_secs(25), client.get("/ready")).await;
+
+    response.unwrap().assert_problem(503, "service_unavailable");
+}
+
+#[sqlx::test]
+async fn unsupported_method_returns_405(pool: PgPool) {
+    let client = create_test_app(pool).create_anonymous_client();
+
+    client
+        .delete("/health")
+        .await
+        .assert_problem(405, "method_not_allowed");
 }
