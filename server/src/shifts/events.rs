@@ -37,7 +37,9 @@ pub async fn start_shift(
     Staff(caller): Staff,
     Idempotent(write_key, request): Idempotent<ShiftStart>,
 ) -> Result<Json<Shift>> {
-    let occurred_at = check_event_time("startedAt", request.started_at)?;
+    let mut validator = Validator::default();
+    let occurred_at = validator.check_time("startedAt", request.started_at);
+    validator.finish()?;
     let now = state.now();
     let mut transaction = state.pool.begin().await?;
     if let Some(result) = write_key.claim(&mut transaction, &caller).await? {
@@ -122,7 +124,8 @@ pub async fn end_shift(
     Path(id): Path<Uuid>,
     Idempotent(write_key, request): Idempotent<ShiftEnd>,
 ) -> Result<Json<Shift>> {
-    let occurred_at = check_event_time("endedAt", request.ended_at)?;
+    // No clock reading blocks an end. The lower bound keeps it within PostgreSQL's range.
+    let occurred_at = request.ended_at.max(DateTime::UNIX_EPOCH);
     let now = state.now();
     let mut transaction = state.pool.begin().await?;
     if let Some(result) = write_key.claim(&mut transaction, &caller).await? {
@@ -133,7 +136,8 @@ pub async fn end_shift(
         r#"UPDATE shifts
            SET end_occurred_at = coalesce(end_occurred_at, $3), end_received_at = coalesce(end_received_at, $4)
            WHERE id = $1 AND user_id = $2
-           RETURNING started_at, ended_at, end_source AS "end_source: EndSource""#,
+           RETURNING started_at, least(started_at, start_occurred_at) AS "earliest_start!", ended_at,
+                     end_source AS "end_source: EndSource""#,
         id,
         caller.user_id,
         occurred_at,
@@ -143,7 +147,12 @@ pub async fn end_shift(
     .await?
     .ok_or_else(|| Error::not_found("shift", id))?;
 
-    let ended_at = occurred_at.min(now);
+    // An end before the start means that the phone's clock was set back, so the owner must check it.
+    let (ended_at, source) = if occurred_at < shift.earliest_start {
+        (now, EndSource::Automatic)
+    } else {
+        (occurred_at.min(now), EndSource::Staff)
+    };
     let is_server_end = matches!(
         shift.end_source,
         Some(EndSource::Automatic | EndSource::Deactivation)
@@ -152,23 +161,22 @@ pub async fn end_shift(
         .ended_at
         .is_none_or(|current_end| is_server_end && ended_at <= current_end)
     {
-        let end = (ended_at, EndSource::Staff);
-        close_open_shift(&mut transaction, id, shift.started_at, end, now).await?;
+        close_open_shift(
+            &mut transaction,
+            id,
+            shift.started_at,
+            (ended_at, source),
+            now,
+        )
+        .await?;
         sqlx::query!(
             "DELETE FROM location_pings WHERE shift_id = $1 AND at > $2",
             id,
-            occurred_at
+            ended_at
         )
         .execute(&mut *transaction)
         .await?;
     }
     let shift = load_shift(&mut transaction, id).await?;
     write_key.commit(transaction, &caller, shift).await
-}
-
-fn check_event_time(field: &str, time: DateTime<Utc>) -> Result<DateTime<Utc>> {
-    let mut validator = Validator::default();
-    let time = validator.check_time(field, time);
-    validator.finish()?;
-    Ok(time)
 }

@@ -178,12 +178,30 @@ async fn database_refuses_overlapping_shifts(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn end_shift_before_its_start_counts_0_minutes(pool: PgPool) {
+async fn end_shift_from_a_reset_clock_ends_at_receipt_with_a_flag(pool: PgPool) {
     let team = create_team(pool).await;
-    let id = start_shift(&team.staff, START_TIME).await;
+    let id = start_shift(&team.staff, "2027-01-12T15:00:00Z").await;
+
+    let shift = end_shift(&team.staff, id, "1970-01-01T00:03:00Z").await;
+
+    assert_eq!(shift["minutes"], 180);
+    assert_eq!(count_pending_reviews(&team).await, 1);
+}
+
+#[sqlx::test]
+async fn shift_wholly_inside_a_recorded_shift_counts_0_minutes(pool: PgPool) {
+    let team = create_team(pool).await;
+    team.app
+        .insert_shift(
+            &team.staff,
+            "2027-01-12T15:00:00Z",
+            Some("2027-01-12T17:00:00Z"),
+        )
+        .await;
+    let id = start_shift(&team.staff, "2027-01-12T15:05:00Z").await;
 
     assert_eq!(
-        end_shift(&team.staff, id, "2027-01-12T17:00:00Z").await["minutes"],
+        end_shift(&team.staff, id, "2027-01-12T16:55:00Z").await["minutes"],
         0
     );
 }
