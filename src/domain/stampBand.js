@@ -40,3 +40,12 @@ export const calculateStampBandRect = (imageSize, bandSize) => {
   );
   return {x: 0, y: imageSize.height - height, width: imageSize.width, height};
 };
+
+/**
+ * The stamp text as it is drawn. Without a left-to-right mark, the date that
+ * follows a Hebrew or Arabic address is laid out in reverse.
+ *
+ * @param {string} stampText
+ */
+export const addDirectionMarks = stampText =>
+  stampText.replace(/([\u0590-\u08FF][^·]*) · /g, '$1\u200E · ');

@@ -1,4 +1,8 @@
-import {calculateStampBandMetrics, calculateStampBandRect} from './stampBand';
+import {
+  addDirectionMarks,
+  calculateStampBandMetrics,
+  calculateStampBandRect,
+} from './stampBand';
 
 it.each([
   {width: 1920, height: 2560},
@@ -19,4 +23,10 @@ it('scales a band of another width to the bottom edge, in whole pixels', () => {
       {width: 648, height: 81.2},
     ),
   ).toEqual({x: 0, y: 2348, width: 1944, height: 244});
+});
+
+test('marks the end of a right-to-left address', () => {
+  expect(addDirectionMarks('±6 m · شارع النيل 12 · 2027-01-12')).toBe(
+    '±6 m · شارع النيل 12\u200E · 2027-01-12',
+  );
 });

@@ -1,4 +1,5 @@
 import {
+  addDirectionMarks,
   calculateStampBandMetrics,
   STAMP_BAND_COLOR,
   STAMP_FONT_FAMILY,
@@ -66,7 +67,7 @@ export const renderPhoto = async (image, {zoom, stampText}) => {
   await image.decode();
   const context = createContext(PHOTO_SIZE);
   drawScene(context, image, {zoom});
-  await drawStampBand(context, stampText);
+  await drawStampBand(context, addDirectionMarks(stampText));
   return readBlob(
     await new Promise(resolve =>
       context.canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),

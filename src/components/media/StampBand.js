@@ -1,5 +1,6 @@
 import {StyleSheet, Text, View} from 'react-native';
 import {
+  addDirectionMarks,
   calculateStampBandMetrics,
   STAMP_BAND_COLOR,
   STAMP_FONT_FAMILY,
@@ -34,7 +35,7 @@ const StampBand = ({
       <Text
         allowFontScaling={false}
         style={[styles.text, {fontSize, lineHeight}]}>
-        {text}
+        {addDirectionMarks(text)}
       </Text>
     </View>
   );
