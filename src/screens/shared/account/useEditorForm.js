@@ -6,10 +6,16 @@ import {useToast} from '@providers/ToastProvider';
 /**
  * A `useRequestForm` form that leaves its screen once saved, and asks before discarding changes.
  *
- * @param {import('formik').FormikConfig<object> & {successMessage: string}} config
+ * @param {import('formik').FormikConfig<object> & {successMessage?: string, leaveScreen?: () => void}} config
+ *   `leaveScreen` defaults to going back.
  * @returns {ReturnType<typeof useRequestForm> & {discardSheet: import('react').ReactElement}}
  */
-export const useEditorForm = ({onSubmit, successMessage, ...config}) => {
+export const useEditorForm = ({
+  onSubmit,
+  successMessage,
+  leaveScreen,
+  ...config
+}) => {
   const navigation = useNavigation();
   const toast = useToast();
 
@@ -17,11 +23,13 @@ export const useEditorForm = ({onSubmit, successMessage, ...config}) => {
     ...config,
     onSubmit: async values => {
       await onSubmit(values);
-      toast.showSuccess(successMessage);
+      if (successMessage) {
+        toast.showSuccess(successMessage);
+      }
       allowLeaving();
       // The user can have left during the request.
       if (navigation.isFocused()) {
-        navigation.goBack();
+        (leaveScreen ?? navigation.goBack)();
       }
     },
   });
