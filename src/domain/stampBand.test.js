@@ -25,7 +25,7 @@ it('scales a band of another width to the bottom edge, in whole pixels', () => {
   ).toEqual({x: 0, y: 2348, width: 1944, height: 244});
 });
 
-test('marks the end of a right-to-left address', () => {
+it('marks the end of a right-to-left address', () => {
   expect(addDirectionMarks('±6 m · شارع النيل 12 · 2027-01-12')).toBe(
     '±6 m · شارع النيل 12\u200E · 2027-01-12',
   );

@@ -7,6 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {WindowInsetsProvider} from '@components/sheets/WindowInsets';
 import {ThemeProvider} from '@theme/index';
 import {applyLanguage, i18n} from '@translations/index';
 import {useServices} from './ServicesProvider';
@@ -40,7 +41,11 @@ const UiProviders = ({initialMetrics = initialWindowMetrics, children}) => {
             <ToastProvider>
               {/* An open sheet hides its siblings from screen readers; the toast is not one. */}
               <View style={styles.content}>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <WindowInsetsProvider>
+                  <BottomSheetModalProvider>
+                    {children}
+                  </BottomSheetModalProvider>
+                </WindowInsetsProvider>
               </View>
             </ToastProvider>
           </ThemeProvider>

@@ -2,7 +2,6 @@ import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Text from '@components/base/Text';
 import IconButton from '@components/buttons/IconButton';
 import Row from '@components/layout/Row';
@@ -13,6 +12,7 @@ import {
   SheetContainer,
   SheetHandle,
 } from './SheetLayers';
+import {useWindowInsets} from './WindowInsets';
 
 const LIST_SNAP_POINTS = ['88%'];
 const ANIMATION = {duration: 220};
@@ -20,7 +20,7 @@ const ANIMATION = {duration: 220};
 const SheetContent = ({title, onClose, hasList, isClosing, children}) => {
   const styles = useStyles();
   const {t} = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const paddingBottom = useWindowInsets().bottom + spacing.lg;
 
   const dialog = (
     <View
@@ -59,7 +59,7 @@ const SheetContent = ({title, onClose, hasList, isClosing, children}) => {
 // keeps the last content on screen until the closing animation ends.
 const OpenSheet = ({hasWheel, ...contentProps}) => {
   const {onClose, hasList} = contentProps;
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const modalRef = useRef(null);
   const isMounted = useRef(true);
 
