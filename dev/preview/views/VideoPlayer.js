@@ -4,6 +4,7 @@ const VideoPlayer = ({uri, onError, style}) => (
   <View testID="video-player" style={style}>
     <video
       src={uri}
+      autoPlay
       controls
       playsInline
       onError={event => onError(new Error(event.target.error.message))}
