@@ -259,4 +259,4 @@ const createApi = (apiUrl = API_URL) => {
   return api;
 };
 
-module.exports = {createApi};
+module.exports = {buildMediaForm, createApi};
