@@ -34,6 +34,10 @@ const CustomerForm = ({title, customer}) => {
       label: payload.name,
       payload,
     });
+    // The user can have left during the request.
+    if (!navigation.isFocused()) {
+      return;
+    }
     allowLeaving();
     if (customer) {
       navigation.goBack();

@@ -50,6 +50,10 @@ const JobForm = ({title, initialValues, job}) => {
       label: payload.title,
       payload,
     });
+    // The user can have left during the request.
+    if (!navigation.isFocused()) {
+      return;
+    }
     allowLeaving();
     if (job) {
       navigation.goBack();
