@@ -7,7 +7,6 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::MAX_NOTES_LENGTH;
 use super::events::{BlockerReason, JobEventKind, NewJobEvent, record_job_event};
 use super::queries::{load_job, lock_job};
 use super::types::{Job, JobStatus};
@@ -17,6 +16,8 @@ use crate::reviews::{ReviewSubject, record_review_entry};
 use crate::shifts::is_on_shift;
 use crate::validation::Validator;
 use crate::{AppState, Error, Result};
+
+const MAX_NOTE_LENGTH: usize = 1000;
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -29,7 +30,7 @@ pub struct JobStart {
 pub struct JobCompletion {
     occurred_at: DateTime<Utc>,
     /// For the customer; printed on the report.
-    #[schema(max_length = 2000)]
+    #[schema(max_length = 1000)]
     note: Option<String>,
 }
 
@@ -38,7 +39,7 @@ pub struct JobCompletion {
 pub struct JobBlocker {
     occurred_at: DateTime<Utc>,
     reason: BlockerReason,
-    #[schema(max_length = 2000)]
+    #[schema(max_length = 1000)]
     note: Option<String>,
 }
 
@@ -146,7 +147,7 @@ fn add_reported_facts(
         .trunc_subsecs(6)
         .clamp(DateTime::UNIX_EPOCH, event.received_at);
     let mut validator = Validator::default();
-    event.details.note = validator.check_optional_text("note", note.as_deref(), MAX_NOTES_LENGTH);
+    event.details.note = validator.check_optional_text("note", note.as_deref(), MAX_NOTE_LENGTH);
     validator.finish()?;
     Ok(event)
 }

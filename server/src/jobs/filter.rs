@@ -4,7 +4,7 @@
 //! page does not depend on the number of jobs. The statements are not prepared, because a generic
 //! plan could use neither the partial indexes nor the selectivity of a search term.
 
-use chrono::{DateTime, Days, NaiveDate, NaiveTime, TimeDelta, Utc};
+use chrono::{DateTime, Days, NaiveDate, NaiveTime, Utc};
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, Postgres, QueryBuilder};
@@ -15,6 +15,7 @@ use super::search::SearchTerms;
 use super::types::JobStatus;
 use crate::Result;
 use crate::http::Caller;
+use crate::shifts::find_day_start;
 use crate::validation::Validator;
 
 /// Counting further would make a page's cost grow with the hidden history.
@@ -74,24 +75,13 @@ pub struct JobFilter<'a> {
     today: std::ops::Range<DateTime<Utc>>,
 }
 
-/// The first instant of the date. A daylight saving change can skip midnight.
-fn calculate_day_start(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
-    let mut local_time = date.and_time(NaiveTime::MIN);
-    loop {
-        match local_time.and_local_timezone(time_zone).earliest() {
-            Some(start) => return start.to_utc(),
-            None => local_time += TimeDelta::minutes(30),
-        }
-    }
-}
-
-fn calculate_day_end(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
-    calculate_day_start(date + Days::new(1), time_zone)
+fn find_day_end(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
+    find_day_start(date + Days::new(1), time_zone)
 }
 
 pub fn calculate_day_range(time: DateTime<Utc>, time_zone: Tz) -> std::ops::Range<DateTime<Utc>> {
     let date = time.with_timezone(&time_zone).date_naive();
-    calculate_day_start(date, time_zone)..calculate_day_end(date, time_zone)
+    find_day_start(date, time_zone)..find_day_end(date, time_zone)
 }
 
 impl<'a> JobFilter<'a> {
@@ -240,11 +230,11 @@ impl<'a> JobFilter<'a> {
         }
         if let Some(date) = self.query.from {
             builder.push(format!(" AND {job_time} >= "));
-            builder.push_bind(calculate_day_start(date, self.caller.time_zone));
+            builder.push_bind(find_day_start(date, self.caller.time_zone));
         }
         if let Some(date) = self.query.to {
             builder.push(format!(" AND {job_time} < "));
-            builder.push_bind(calculate_day_end(date, self.caller.time_zone));
+            builder.push_bind(find_day_end(date, self.caller.time_zone));
         }
         self.search_terms.push_conditions(builder);
     }

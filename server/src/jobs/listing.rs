@@ -68,12 +68,13 @@ pub async fn get_job_statistics(
     Owner(caller): Owner,
 ) -> Result<Json<JobStatistics>> {
     let today = calculate_day_range(state.now(), caller.time_zone);
+    // For has_jobs, EXISTS would let the planner scan the jobs of other businesses.
     let statistics = sqlx::query_as!(
         JobStatistics,
         r#"SELECT count(*) AS "today_count!",
                   count(*) FILTER (WHERE status = 'completed') AS "completed_count!",
                   count(*) FILTER (WHERE status = 'in_progress') AS "in_progress_count!",
-                  EXISTS (SELECT FROM jobs WHERE business_id = $1) AS "has_jobs!"
+                  (SELECT id FROM jobs WHERE business_id = $1 ORDER BY closed_at LIMIT 1) IS NOT NULL AS "has_jobs!"
            FROM (
                SELECT status FROM jobs
                WHERE business_id = $1 AND closed_at IS NULL AND (status = 'in_progress' OR scheduled_at < $3)
