@@ -1,1 +1,4 @@
-
+mod email;
+mod generation;
+pub mod support;
+mod versions;
