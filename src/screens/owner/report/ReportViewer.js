@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '@api/errorMessages';
 import {isNetworkError} from '@api/errors';
 import Button from '@components/buttons/Button';
-import ButtonRow from '@components/buttons/ButtonRow';
 import ErrorState from '@components/feedback/ErrorState';
 import Footer from '@components/layout/Footer';
+import Row from '@components/layout/Row';
 import ScrollContent from '@components/layout/ScrollContent';
 import {useIsConnected} from '@hooks/useIsConnected';
 import {useServices} from '@providers/ServicesProvider';
@@ -86,21 +86,23 @@ const ReportViewer = ({report, reportList, onGenerate}) => {
             onPress={() => setOpenSheet('link')}
           />
         )}
-        <ButtonRow>
+        <Row style={styles.buttons}>
           <Button
             variant="outline"
             icon="email-outline"
             label={t('email.action')}
             isDisabled={!hasLink}
             onPress={() => setOpenSheet('email')}
+            style={styles.button}
           />
           <Button
             icon="share-variant-outline"
             label={t('common:actions.share')}
             isDisabled={!uri}
             onPress={() => sharePdf(uri, jobTitle)}
+            style={styles.button}
           />
-        </ButtonRow>
+        </Row>
       </Footer>
       <LinkSheet
         report={report}
@@ -122,6 +124,9 @@ const ReportViewer = ({report, reportList, onGenerate}) => {
 };
 
 const useStyles = createStyles(({colors, spacing}) => ({
+  // ButtonRow's equal widths would stack these labels of unequal length.
+  buttons: {flexWrap: 'wrap'},
+  button: {flexGrow: 1, maxWidth: '100%'},
   document: {
     flex: 1,
     marginHorizontal: spacing.sm,
