@@ -59,9 +59,9 @@ export const useFieldActions = () => {
       }),
     startJob: job => enqueueJobWrite(EntryType.jobStart, job),
     completeJob: (job, {note}) =>
-      enqueueJobWrite(EntryType.jobCompletion, job, {note}),
+      enqueueJobWrite(EntryType.jobCompletion, job, {note: note || null}),
     reportBlocker: (job, {reason, note}) =>
-      enqueueJobWrite(EntryType.jobBlocker, job, {reason, note}),
+      enqueueJobWrite(EntryType.jobBlocker, job, {reason, note: note || null}),
     deleteMedia: (job, {id, kind, phase, sha256}) =>
       enqueueJobWrite(EntryType.mediaDeletion, job, {
         mediaId: id,

@@ -18,7 +18,7 @@ const JobRunScreen = ({navigation, route}) => {
     if (isUnassigned) {
       return (
         <EmptyState
-          illustration="jobs"
+          illustration="staff"
           title={t('job.unassignedTitle')}
           message={t('job.unassignedMessage')}
           actionLabel={t('job.backToJobs')}

@@ -42,6 +42,7 @@ const buildRows = ({today, upcoming}, changesByJobId, t) => {
     type: 'job',
     job,
     change: changesByJobId[job.id],
+    isToday: today.includes(job),
   });
   return [
     {
@@ -91,6 +92,7 @@ const MyJobsScreen = ({navigation}) => {
       <AgendaJobCard
         job={row.job}
         change={row.change}
+        hasDistance={row.isToday}
         onPress={() => navigation.navigate('JobRun', {jobId: row.id})}
       />
     );
@@ -113,7 +115,7 @@ const MyJobsScreen = ({navigation}) => {
         error={hasVisibleError ? getErrorMessage(error) : undefined}
         isOffline={isOffline}
         onRefresh={refresh}
-        header={<ShiftCard now={now} />}
+        header={<ShiftCard now={now} isLoading={shiftQuery.isLoading} />}
         emptyState={
           <EmptyState
             illustration="jobs"

@@ -4,7 +4,7 @@ import Chip from '@components/buttons/Chip';
 import FieldFrame from '@components/forms/FieldFrame';
 import FormField from '@components/forms/FormField';
 import Row from '@components/layout/Row';
-import {BLOCKER_REASONS, blockerSchema} from '@domain/runNotes';
+import {BLOCKER_REASONS, blockerSchema} from '@domain/validation/jobRun';
 import {useFieldActions} from '@hooks/useFieldActions';
 import NoteFormSheet from './NoteFormSheet';
 

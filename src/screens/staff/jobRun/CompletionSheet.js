@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import FormField from '@components/forms/FormField';
-import {completionSchema} from '@domain/runNotes';
+import {completionSchema} from '@domain/validation/jobRun';
 import {useFieldActions} from '@hooks/useFieldActions';
 import NoteFormSheet from './NoteFormSheet';
 

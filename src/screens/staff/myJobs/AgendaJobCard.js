@@ -11,13 +11,14 @@ import {selectLastPing} from '@redux/trackingSlice';
 import {createStyles} from '@theme/index';
 import {formatDistance} from '@utils/formatQuantity';
 
-/** @param {{job: import('@domain/jobRun').RunJob, change?: string, onPress: () => void}} props */
-const AgendaJobCard = ({job, change, onPress}) => {
+/** @param {{job: import('@domain/jobRun').RunJob, change?: string, hasDistance: boolean, onPress: () => void}} props */
+const AgendaJobCard = ({job, change, hasDistance, onPress}) => {
   const styles = useStyles();
   const {t} = useTranslation('run');
   const position = useSelector(selectLastPing);
   const nextStep = getNextStep(job);
   const distance =
+    hasDistance &&
     position &&
     nextStep === 'start' &&
     formatDistance(calculateSiteDistance(position, job));
@@ -34,6 +35,7 @@ const AgendaJobCard = ({job, change, onPress}) => {
         variant="staff"
         detail={distance ? t('myJobs.distance', {distance}) : undefined}
         isPending={job.isSyncPending}
+        hasPhotos={job.status === 'completed' && !job.isSyncPending}
         onPress={onPress}>
         {job.status === 'in_progress' && (
           <>

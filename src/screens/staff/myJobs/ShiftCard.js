@@ -17,8 +17,8 @@ import {createStyles} from '@theme/index';
 import {formatDayAndTime} from '@utils/formatDate';
 import {formatDuration} from '@utils/formatQuantity';
 
-/** @param {{now: Date}} props */
-const ShiftCard = ({now}) => {
+/** @param {{now: Date, isLoading: boolean}} props While loading, a shift may be open on another phone. */
+const ShiftCard = ({now, isLoading}) => {
   const styles = useStyles();
   const {t} = useTranslation('run');
   const {permissions} = useServices();
@@ -26,7 +26,7 @@ const ShiftCard = ({now}) => {
   const isLocationBlocked = useSelector(selectIsLocationBlocked);
   const {requestShiftStart} = useShiftStart();
   const {endShift} = useFieldActions();
-  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const [endingShiftId, setEndingShiftId] = useState(null);
 
   const isSharing = Boolean(shift) && !isLocationBlocked;
   const duration =
@@ -35,7 +35,7 @@ const ShiftCard = ({now}) => {
 
   const handleEnd = async () => {
     if (await endShift(shift)) {
-      setIsConfirmingEnd(false);
+      setEndingShiftId(null);
     }
   };
 
@@ -56,8 +56,9 @@ const ShiftCard = ({now}) => {
           <Switch
             label={t('shift.switch')}
             value={Boolean(shift)}
+            isDisabled={isLoading && !shift}
             onChange={isOn =>
-              isOn ? requestShiftStart() : setIsConfirmingEnd(true)
+              isOn ? requestShiftStart() : setEndingShiftId(shift.id)
             }
           />
         </Row>
@@ -84,12 +85,12 @@ const ShiftCard = ({now}) => {
         />
       )}
       <ConfirmationSheet
-        isOpen={isConfirmingEnd && Boolean(shift)}
+        isOpen={shift?.id === endingShiftId}
         title={t('shift.endTitle')}
         message={t('shift.endMessage', {duration})}
         confirmLabel={t('shift.end')}
         onConfirm={handleEnd}
-        onClose={() => setIsConfirmingEnd(false)}
+        onClose={() => setEndingShiftId(null)}
       />
     </>
   );
