@@ -33,7 +33,7 @@ const CameraHeader = ({phase, jobTitle, children}) => {
 };
 
 const useStyles = createStyles(({spacing}) => ({
-  header: {minHeight: 60, paddingHorizontal: spacing.xs},
+  header: {minHeight: 60, padding: spacing.xs},
   titles: {flex: 1},
   action: {width: TOUCH_TARGET_SIZE},
 }));
