@@ -7,15 +7,13 @@ import {useGetPlanQuery} from '@api/plan';
 import {useGetHoursQuery} from '@api/shifts';
 import {useGetInvitesQuery, useGetStaffQuery} from '@api/staff';
 import FloatingButton from '@components/buttons/FloatingButton';
-import IconButton from '@components/buttons/IconButton';
 import EmptyState from '@components/feedback/EmptyState';
 import Screen from '@components/layout/Screen';
-import ScreenHeader from '@components/layout/ScreenHeader';
 import SectionHeading from '@components/layout/SectionHeading';
 import PagedList from '@components/lists/PagedList';
 import {hasFreeSeat} from '@domain/seats';
-import {useProfile} from '@hooks/useProfile';
 import OfflineBanner from '@screens/shared/OfflineBanner';
+import OwnerTabHeader from './OwnerTabHeader';
 import InviteCard from './staff/InviteCard';
 import InviteSheets from './staff/InviteSheets';
 import MemberCard from './staff/MemberCard';
@@ -46,7 +44,6 @@ const buildRows = (members, invites) => [
 const StaffScreen = () => {
   const {t} = useTranslation('staff');
   const navigation = useNavigation();
-  const {business} = useProfile();
   const staffQuery = useGetStaffQuery();
   const invitesQuery = useGetInvitesQuery();
   const planQuery = useGetPlanQuery();
@@ -90,13 +87,7 @@ const StaffScreen = () => {
 
   return (
     <Screen>
-      <ScreenHeader variant="tab" title={t('title')} subtitle={business.name}>
-        <IconButton
-          icon="cog-outline"
-          label={t('common:actions.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </ScreenHeader>
+      <OwnerTabHeader title={t('title')} />
       <OfflineBanner />
       <PagedList
         items={rows}

@@ -13,7 +13,8 @@ const MemberCard = ({member, weekMinutes, onPress}) => {
   const details = [
     weekMinutes > 0 &&
       t('member.weekHours', {duration: formatDuration(weekMinutes)}),
-    t('member.openJobs', {count: member.openJobCount}),
+    // No-break spaces move the whole phrase to the second line.
+    t('member.openJobs', {count: member.openJobCount}).replace(/ /g, '\u00A0'),
   ];
 
   return (
