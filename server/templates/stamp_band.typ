@@ -24,4 +24,5 @@
 // A word wider than the band would run off the frame.
 #show regex("[^\\s\u{200B}]{28,}"): word => word.text.clusters().join(sym.zws)
 
-#stamp_text
+// A left-to-right mark ends each part, or an Arabic address would reverse the date after it.
+#stamp_text.replace(" · ", "\u{200E} · ")

@@ -44,8 +44,12 @@ pub async fn delete_media(
 ) -> Result<Json<DeletedMedia>> {
     let mut validator = Validator::default();
     deletion.sha256 = check_sha256(&mut validator, &deletion.sha256);
-    deletion.occurred_at = validator.check_time("occurredAt", deletion.occurred_at);
     validator.finish()?;
+    let received_at = state.now();
+    // A wrong clock must not prevent the record.
+    deletion.occurred_at = deletion
+        .occurred_at
+        .clamp(DateTime::UNIX_EPOCH, received_at);
 
     let mut transaction = state.pool.begin().await?;
     if let Some(result) = write_key.claim(&mut transaction, &caller).await? {
@@ -60,7 +64,7 @@ pub async fn delete_media(
             .execute(&mut *transaction)
             .await?;
     }
-    record_deletion(&mut transaction, &caller, media_id, deletion, state.now()).await?;
+    record_deletion(&mut transaction, &caller, media_id, deletion, received_at).await?;
     write_key
         .commit(transaction, &caller, DeletedMedia { id: media_id })
         .await
@@ -145,7 +149,11 @@ pub async fn purge_deleted_files(state: &AppState) -> Result<()> {
             break;
         };
         let prefix = format_media_prefix(row.business_id, row.media_id);
-        state.storage.delete_prefix(&prefix).await?;
+        if let Err(error) = state.storage.delete_prefix(&prefix).await {
+            // A dropped transaction would keep its row lock until the pool recycles the connection.
+            transaction.rollback().await?;
+            return Err(error);
+        }
         transaction.commit().await?;
     }
     Ok(())

@@ -142,7 +142,7 @@ pub async fn overlay_band(
         "[0:v:0]scale={width}:{height}:out_range=tv,{tone_mapping}format=yuv420p[frame];\
          [frame][1:v]overlay=0:ceil((H-h)/2)*2[stamped]"
     );
-    // The margin covers the encoder's initial buffer, so the copy is no larger than the original.
+    // The margin covers the encoder's initial buffer, so a clip of 10 s or more does not grow.
     let bit_rate_limit = format!("{:.0}", (properties.bit_rate * 0.9).max(MIN_BIT_RATE_LIMIT));
 
     let mut command = create_ffmpeg_command(input_path);

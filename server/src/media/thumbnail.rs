@@ -75,10 +75,21 @@ pub fn encode_jpeg(image: &DynamicImage, quality: u8) -> ImageResult<Vec<u8>> {
 
 /// The decoder fills missing rows with gray and reports no error, and those rows hold the stamp band.
 fn is_truncated(jpeg: &[u8]) -> bool {
-    let last_marker = jpeg
-        .windows(2)
-        .rfind(|&pair| pair == START_OF_SCAN_MARKER || pair == END_OF_IMAGE_MARKER);
-    last_marker != Some(&END_OF_IMAGE_MARKER)
+    find_scan_data(jpeg).is_none_or(|data| !data.windows(2).any(|pair| pair == END_OF_IMAGE_MARKER))
+}
+
+/// Skips the header segments, since an EXIF thumbnail among them has an end-of-image marker of its own.
+fn find_scan_data(jpeg: &[u8]) -> Option<&[u8]> {
+    let mut rest = jpeg.get(2..)?;
+    while !rest.starts_with(&START_OF_SCAN_MARKER) {
+        let segment_length = match *rest {
+            [0xFF, 0x01..=0xFE, high, low, ..] => 2 + usize::from(u16::from_be_bytes([high, low])),
+            // Padding between segments.
+            _ => 1,
+        };
+        rest = rest.get(segment_length..)?;
+    }
+    Some(rest)
 }
 
 fn create_unreadable_error(cause: &str) -> Error {

@@ -6,11 +6,11 @@ use uuid::Uuid;
 
 use super::support::{Upload, break_storage, build_photo, hash_bytes};
 use super::{Visit, start_visit};
-use crate::support::{START_TIME, TestClient, TestResponse};
+use crate::support::{TestClient, TestResponse};
 
 async fn delete_item(client: &TestClient, upload: &Upload, key: Uuid) -> TestResponse {
     let body = json!({
-        "jobId": upload.metadata["jobId"], "sha256": upload.metadata["sha256"], "occurredAt": START_TIME,
+        "jobId": upload.metadata["jobId"], "sha256": upload.metadata["sha256"], "occurredAt": upload.metadata["sentAt"],
     });
     let path = format!("/media/{}/deletion", upload.get_id());
     client.send_json(Method::POST, &path, key, body).await
@@ -129,4 +129,13 @@ async fn only_the_author_can_delete_and_only_while_assigned(pool: PgPool) {
 
         response.assert_problem(status, code);
     }
+}
+
+#[sqlx::test]
+async fn deletion_with_a_reset_clock_is_accepted(pool: PgPool) {
+    let (visit, photo) = Visit::with_photo(pool).await;
+
+    let response = delete_as_author(&visit, &photo.with("sentAt", "1970-01-01T00:00:00Z")).await;
+
+    assert_eq!(response.status, 200);
 }

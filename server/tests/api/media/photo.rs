@@ -105,3 +105,13 @@ async fn photo_over_30_mb_returns_413(pool: PgPool) {
 
     response.assert_problem(413, "payload_too_large");
 }
+
+#[sqlx::test]
+async fn photo_with_data_after_its_last_marker_is_accepted(pool: PgPool) {
+    let visit = start_visit(pool).await;
+    let jpeg = [generate_jpeg(96, 64), b"camera data \xFF\xDA".to_vec()].concat();
+
+    let thumbnail = create_thumbnail(&visit, jpeg).await;
+
+    assert_eq!(thumbnail.dimensions(), (96, 64));
+}
