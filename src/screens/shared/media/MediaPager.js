@@ -1,8 +1,9 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 import {createStyles, TOUCH_TARGET_SIZE} from '@theme/index';
 import PhotoPage from './PhotoPage';
+import PhotoZoom from './PhotoZoom';
 import StageButton from './StageButton';
 import {useAspectRatio} from './useAspectRatio';
 import VideoPage from './VideoPage';
@@ -29,6 +30,7 @@ const MediaPager = ({items, index, onSelect, onRefresh}) => {
     Math.min(width / aspectRatio, windowHeight * MAX_WINDOW_HEIGHT_FRACTION),
     MIN_HEIGHT,
   );
+  const [isZoomOpen, setIsZoomOpen] = useState(false);
   const listRef = useRef();
   const scrolledIndex = useRef(index);
 
@@ -49,11 +51,18 @@ const MediaPager = ({items, index, onSelect, onRefresh}) => {
   };
 
   const renderPage = ({item, index: pageIndex}) => {
-    const Page = item.kind === 'video' ? VideoPage : PhotoPage;
     const isActive = pageIndex === index;
     return (
       <View aria-hidden={!isActive} style={{width, height}}>
-        <Page item={item} isActive={isActive} onRefresh={onRefresh} />
+        {item.kind === 'video' ? (
+          <VideoPage item={item} isActive={isActive} onRefresh={onRefresh} />
+        ) : (
+          <PhotoPage
+            item={item}
+            isActive={isActive}
+            onZoom={() => setIsZoomOpen(true)}
+          />
+        )}
       </View>
     );
   };
@@ -95,6 +104,9 @@ const MediaPager = ({items, index, onSelect, onRefresh}) => {
           onPress={() => onSelect(items[index + 1])}
           style={[styles.arrow, styles.next]}
         />
+      )}
+      {isZoomOpen && (
+        <PhotoZoom item={items[index]} onClose={() => setIsZoomOpen(false)} />
       )}
     </View>
   );

@@ -1,25 +1,22 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet} from 'react-native';
 import {useIsConnected} from '@hooks/useIsConnected';
 import {spacing} from '@theme/index';
 import MediaImage from './MediaImage';
-import PhotoZoom from './PhotoZoom';
 import StageButton from './StageButton';
 import StageMessage from './StageMessage';
 
-/** @param {{item: import('@api/schema').Media, isActive: boolean}} props */
-const PhotoPage = ({item, isActive}) => {
+/** @param {{item: import('@api/schema').Media, isActive: boolean, onZoom: () => void}} props */
+const PhotoPage = ({item, isActive, onZoom}) => {
   const {t} = useTranslation('media');
   const isConnected = useIsConnected();
-  const [isZoomOpen, setIsZoomOpen] = useState(false);
 
   return (
     <>
       <Pressable
         role="img"
         aria-label={t('photo.label', {stampText: item.stampText})}
-        onPress={() => setIsZoomOpen(true)}
+        onPress={onZoom}
         style={StyleSheet.absoluteFill}>
         <MediaImage
           // Remounting forgets a failed load, so a reconnect tries again.
@@ -38,12 +35,9 @@ const PhotoPage = ({item, isActive}) => {
         icon="arrow-expand"
         size={20}
         label={t('photo.open')}
-        onPress={() => setIsZoomOpen(true)}
+        onPress={onZoom}
         style={styles.expandButton}
       />
-      {isZoomOpen && (
-        <PhotoZoom item={item} onClose={() => setIsZoomOpen(false)} />
-      )}
     </>
   );
 };
