@@ -1,4 +1,4 @@
-import {parsePhoneNumberFromString} from 'libphonenumber-js';
+import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
 
 // One symbol with its combining marks, skin tones and joined emoji, or a flag.
 // Hermes has no Intl.Segmenter.
