@@ -5,12 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import FormField from '@components/forms/FormField';
 import FormScreen from '@components/forms/FormScreen';
-import {useDiscardConfirmation} from '@components/forms/useDiscardConfirmation';
 import {EntryType} from '@domain/queueEntries';
 import {buildCustomerSchema} from '@domain/validation/jobs';
 import {useCustomerRecord, useSaveRecord} from '@hooks/useOwnerRecords';
 import {useProfile} from '@hooks/useProfile';
-import {useRequestForm} from '@hooks/useRequestForm';
+import {useEditorForm} from '@screens/shared/account/useEditorForm';
 import AddressField from './address/AddressField';
 import ContactFields from './customers/ContactFields';
 import {
@@ -34,24 +33,17 @@ const CustomerForm = ({title, customer}) => {
       label: payload.name,
       payload,
     });
-    // The user can have left during the request.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    allowLeaving();
-    if (customer) {
-      navigation.goBack();
-    } else {
-      navigation.replace('CustomerDetail', {customerId});
-    }
   };
 
-  const {formik, submitForm, linkInput} = useRequestForm({
+  const {formik, submitForm, linkInput, discardSheet} = useEditorForm({
     initialValues: buildCustomerValues(customer),
     validationSchema: buildCustomerSchema(useProfile().business.country),
     onSubmit: saveCustomer,
+    leaveScreen: () =>
+      customer
+        ? navigation.goBack()
+        : navigation.replace('CustomerDetail', {customerId}),
   });
-  const {discardSheet, allowLeaving} = useDiscardConfirmation(formik.dirty);
 
   return (
     <FormikProvider value={formik}>

@@ -84,7 +84,7 @@ const TimelineCard = ({job}) => {
 
 const useStyles = createStyles(({colors, spacing}) => ({
   card: {gap: spacing.xs, paddingBottom: spacing.xs},
-  day: {marginBottom: 6},
+  day: {marginTop: 2, marginBottom: 6},
   row: {flexDirection: 'row', gap: 10, paddingBottom: 10},
   dot: {
     width: DOT_SIZE,

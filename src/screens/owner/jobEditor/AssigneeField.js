@@ -4,8 +4,8 @@ import FormField from '@components/forms/FormField';
 import SelectField from '@components/forms/SelectField';
 import {useStaffOptions} from '../jobs/useStaffOptions';
 
-/** @param {{isDisabled: boolean, isOptional: boolean}} props An assigned job cannot become a draft. */
-const AssigneeField = ({isDisabled, isOptional}) => {
+/** @param {{isOptional: boolean}} props An assigned job cannot become a draft. */
+const AssigneeField = ({isOptional}) => {
   const {t} = useTranslation('jobs');
   const {values, setValues} = useFormikContext();
   const {options, ...sheetProps} = useStaffOptions();
@@ -21,9 +21,8 @@ const AssigneeField = ({isDisabled, isOptional}) => {
       as={SelectField}
       label={t('fields.assignee')}
       icon="account-hard-hat-outline"
-      hint={values.assigneeId || isDisabled ? undefined : t('editor.draftHint')}
+      hint={values.assigneeId ? undefined : t('editor.draftHint')}
       isOptional={isOptional}
-      isDisabled={isDisabled}
       valueLabel={values.assigneeName ?? undefined}
       options={
         isOptional && values.assigneeId ? [emptyOption, ...options] : options

@@ -14,11 +14,10 @@ import NewCustomerSheet from './NewCustomerSheet';
  * Sets the form's customer, and prefills the site with their address and pin.
  *
  * @param {{
- *   isDisabled: boolean,
  *   onAddCustomer: (customer: {id: string} & import('../customers/customerValues').CustomerValues) => void,
  * }} props
  */
-const CustomerField = ({isDisabled, onAddCustomer}) => {
+const CustomerField = ({onAddCustomer}) => {
   const {t} = useTranslation('customers');
   const {values, setValues} = useFormikContext();
   const isConnected = useIsConnected();
@@ -54,7 +53,6 @@ const CustomerField = ({isDisabled, onAddCustomer}) => {
         as={SelectField}
         label={t('jobs:fields.customer')}
         icon="account-outline"
-        isDisabled={isDisabled}
         valueLabel={values.customerName ?? undefined}
         options={list.items.map(customer => ({
           value: customer.id,

@@ -7,11 +7,10 @@ import Banner from '@components/feedback/Banner';
 import DateTimeField from '@components/forms/DateTimeField';
 import FormField from '@components/forms/FormField';
 import FormScreen from '@components/forms/FormScreen';
-import {useDiscardConfirmation} from '@components/forms/useDiscardConfirmation';
 import {EntryType} from '@domain/queueEntries';
 import {jobSchema} from '@domain/validation/jobs';
 import {useSaveRecord} from '@hooks/useOwnerRecords';
-import {useRequestForm} from '@hooks/useRequestForm';
+import {useEditorForm} from '@screens/shared/account/useEditorForm';
 import AddressField from '../address/AddressField';
 import {buildCustomerPayload} from '../customers/customerValues';
 import EditorFooter from '../records/EditorFooter';
@@ -50,24 +49,15 @@ const JobForm = ({title, initialValues, job}) => {
       label: payload.title,
       payload,
     });
-    // The user can have left during the request.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    allowLeaving();
-    if (job) {
-      navigation.goBack();
-    } else {
-      navigation.replace('JobDetail', {jobId});
-    }
   };
 
-  const {formik, submitForm} = useRequestForm({
+  const {formik, submitForm, discardSheet} = useEditorForm({
     initialValues,
     validationSchema: jobSchema,
     onSubmit: saveJob,
+    leaveScreen: () =>
+      job ? navigation.goBack() : navigation.replace('JobDetail', {jobId}),
   });
-  const {discardSheet, allowLeaving} = useDiscardConfirmation(formik.dirty);
   const isDraft = !formik.values.assigneeId && !isLocked;
 
   return (
@@ -90,27 +80,27 @@ const JobForm = ({title, initialValues, job}) => {
           returnKeyType="done"
           editable={!isLocked}
         />
-        <CustomerField
-          isDisabled={isLocked}
-          onAddCustomer={setUnsavedCustomer}
-        />
+        {!isLocked && <CustomerField onAddCustomer={setUnsavedCustomer} />}
         <FormField
           name="site"
           as={AddressField}
           label={t('fields.site')}
           isAddressLocked={isLocked}
         />
-        <FormField
-          name="scheduledAt"
-          as={DateTimeField}
-          label={t('fields.scheduledAt')}
-          isDisabled={isLocked}
-          value={new Date(formik.values.scheduledAt)}
-          onChange={date =>
-            formik.setFieldValue('scheduledAt', date.toISOString())
-          }
-        />
-        <AssigneeField isDisabled={isLocked} isOptional={!job?.assigneeId} />
+        {!isLocked && (
+          <>
+            <FormField
+              name="scheduledAt"
+              as={DateTimeField}
+              label={t('fields.scheduledAt')}
+              value={new Date(formik.values.scheduledAt)}
+              onChange={date =>
+                formik.setFieldValue('scheduledAt', date.toISOString())
+              }
+            />
+            <AssigneeField isOptional={!job?.assigneeId} />
+          </>
+        )}
         <FormField
           name="notes"
           label={t('fields.notes')}

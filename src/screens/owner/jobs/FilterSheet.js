@@ -24,6 +24,7 @@ const FilterForm = ({filter, staff, onApply}) => {
       <DateTimeField
         label={t(`filter.${name}`)}
         mode="date"
+        icon={null}
         placeholder={t('filter.anyDate')}
         isClearable
         error={error}
