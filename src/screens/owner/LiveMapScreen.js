@@ -75,7 +75,7 @@ const LiveMapScreen = ({navigation}) => {
         />
       );
     }
-    if (query.data && query.error) {
+    if (query.error && !query.isFetching) {
       const message = getErrorMessage(query.error);
       return <Banner {...retry} message={message} onAction={query.refetch} />;
     }
@@ -115,7 +115,7 @@ const LiveMapScreen = ({navigation}) => {
           {!selection && (
             <MapSheet
               ref={listSheetRef}
-              index={!query.data && query.error ? 1 : 0}
+              animateOnMount={false}
               snapPoints={[sheetHeight, '100%']}
               enableDynamicSizing={false}>
               <PinList List={BottomSheetFlatList} {...listProps} />

@@ -7,18 +7,11 @@ import Screen from '@components/layout/Screen';
 import ScreenHeader from '@components/layout/ScreenHeader';
 import PersonSummary from '@screens/shared/hours/PersonSummary';
 import QueryPlaceholder from '@screens/shared/hours/QueryPlaceholder';
-import ShiftBadge from '@screens/shared/hours/ShiftBadge';
 import WorkHistory from '@screens/shared/hours/WorkHistory';
 import OfflineBanner from '@screens/shared/OfflineBanner';
 import {formatPhone} from '@utils/formatPerson';
+import MemberBadge from './staff/MemberBadge';
 import StaffActions from './staff/StaffActions';
-
-const getMemberState = ({active, shiftStartedAt}) => {
-  if (!active) {
-    return 'deactivated';
-  }
-  return shiftStartedAt ? 'on_shift' : 'off_shift';
-};
 
 /** Params: `userId`, and optionally the `range` of hours to open on. */
 const StaffDetailScreen = ({navigation, route}) => {
@@ -54,7 +47,7 @@ const StaffDetailScreen = ({navigation, route}) => {
                   detail={
                     member.phone ? formatPhone(member.phone) : member.email
                   }
-                  badge={<ShiftBadge state={getMemberState(member)} />}
+                  badge={<MemberBadge member={member} />}
                 />
               </Card>
             }

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import Text from '@components/base/Text';
 import Avatar from '@components/display/Avatar';
 import IconCircle from '@components/display/IconCircle';
-import ErrorState from '@components/feedback/ErrorState';
 import SkeletonList from '@components/feedback/SkeletonList';
 import Illustration from '@components/illustrations/Illustration';
 import {JOB_STATUS_APPEARANCES} from '@components/jobs/jobStatuses';
@@ -80,7 +79,6 @@ const TextRow = ({id}) => {
  */
 const PinList = ({List, query, now, notice, onSelect, ...props}) => {
   const styles = useStyles();
-  const {isLoading, error, isOffline} = getListState(query);
 
   const renderRow = ({item: {id, member, job}}) => {
     if (member) {
@@ -110,16 +108,9 @@ const PinList = ({List, query, now, notice, onSelect, ...props}) => {
         notice && <View style={styles.notice}>{notice}</View>
       }
       ListEmptyComponent={
-        isLoading ? (
+        getListState(query).isLoading ? (
           <SkeletonList variant="person" count={3} />
-        ) : (
-          <ErrorState
-            isCompact
-            message={error}
-            isOffline={isOffline}
-            onRetry={query.refetch}
-          />
-        )
+        ) : null
       }
       {...props}
     />
