@@ -1,5 +1,6 @@
 import {addDays} from 'date-fns/addDays';
 import {format} from 'date-fns/format';
+import {countMinutes} from '../../../src/domain/businessTime';
 import {buildShift} from '../../testing/builders';
 import {findRecord, Problem} from './problems';
 
@@ -76,7 +77,7 @@ const buildMapStaffMember = (state, {id, userId, startedAt, position}) => {
 const readTimes = ({startedAt, endedAt}) => ({
   startedAt,
   endedAt,
-  minutes: (Date.parse(endedAt) - Date.parse(startedAt)) / 60_000,
+  minutes: countMinutes(startedAt, endedAt),
 });
 
 /**
