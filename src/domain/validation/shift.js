@@ -24,5 +24,5 @@ export const shiftSchema = object({
         (start, end) => end - start <= MAX_DURATION_MS,
       ),
     ),
-  reason: buildRequiredText(MAX_REASON_LENGTH),
+  reason: buildRequiredText(MAX_REASON_LENGTH, 'shifts:editor.reasonRequired'),
 });

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Icon from '@components/base/Icon';
+import Text from '@components/base/Text';
 import Card from '@components/layout/Card';
 import ListRow from '@components/lists/ListRow';
 import {formatDuration} from '@utils/formatQuantity';
@@ -25,13 +25,13 @@ const ShiftRow = ({shift}) => {
   return (
     <ListRow
       label={formatShiftDay(startedAt)}
-      description={lines.filter(Boolean).join('\n')}
-      value={endedAt && formatDuration(periodMinutes)}
-      leading={
-        flags.includes('auto_closed') && (
-          <Icon name="flag-outline" size={20} color="flagText" />
-        )
+      description={
+        <Text
+          color={flags.includes('auto_closed') ? 'flagText' : 'textSecondary'}>
+          {lines.filter(Boolean).join('\n')}
+        </Text>
       }
+      value={endedAt && formatDuration(periodMinutes)}
       trailing={!endedAt && <ShiftBadge state="on_shift" />}
       onPress={() => navigation.navigate('ShiftDetail', {shiftId: id})}
     />
