@@ -52,3 +52,6 @@ RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
        AND (caller_staff_id IS NULL OR shift.user_id = caller_staff_id)
        AND (shift.ended_at IS NULL OR shift.ended_at >= history_cutoff)
 $$;
+
+-- Finds a shift's last capture, its suggested end.
+CREATE INDEX media_author_idx ON media (taken_by, captured_at);

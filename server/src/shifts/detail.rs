@@ -50,28 +50,22 @@ pub async fn get_shift(
     Ok(Json(ShiftDetail {
         route: build_route(&pings),
         corrections: list_corrections(&mut connection, id).await?,
-        suggested_end_at: find_last_activity(&mut connection, &caller, &shift, state.now()).await?,
+        suggested_end_at: find_last_activity(&mut connection, &shift, state.now()).await?,
         shift,
     }))
 }
 
 async fn find_last_activity(
     connection: &mut PgConnection,
-    caller: &Caller,
     shift: &Shift,
     now: DateTime<Utc>,
 ) -> Result<Option<DateTime<Utc>>> {
-    // A capture's job was still open at the shift's start, which bounds the jobs to read.
     Ok(sqlx::query_scalar!(
-        "SELECT max(activity.at)
-         FROM jobs, LATERAL (
-             SELECT completed_at AS at WHERE assignee_id = $2
-             UNION ALL
-             SELECT captured_at FROM media WHERE job_id = jobs.id AND taken_by = $2
-         ) activity
-         WHERE business_id = $1 AND (closed_at IS NULL OR closed_at >= $3)
-           AND activity.at > $3 AND activity.at <= $4",
-        caller.business_id,
+        "SELECT greatest(
+             (SELECT max(closed_at) FROM jobs
+              WHERE assignee_id = $1 AND status = 'completed' AND closed_at > $2 AND closed_at <= $3),
+             (SELECT max(captured_at) FROM media WHERE taken_by = $1 AND captured_at > $2 AND captured_at <= $3)
+         )",
         shift.user_id,
         shift.started_at,
         shift.ended_at.unwrap_or(now),
