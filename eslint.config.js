@@ -9,6 +9,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@rnmapbox/maps',
+  '@sayem314/react-native-keep-awake',
   '@sentry/react-native',
   'react-native-blob-util',
   'react-native-date-picker',
