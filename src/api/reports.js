@@ -8,7 +8,8 @@ const reportsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getReports: build.query({
       query: jobId => `/jobs/${jobId}/reports`,
-      providesTags: ['Report', 'Customer'],
+      // `isOutdated` follows the job's media, and the recipient follows its customer.
+      providesTags: ['Report', 'Job', 'Customer'],
     }),
     createReport: build.mutation({
       query: jobId => ({
