@@ -17,13 +17,12 @@ CREATE INDEX review_entries_job_event_idx ON review_entries (job_event_id);
 CREATE INDEX review_entries_media_idx ON review_entries (media_id);
 CREATE INDEX review_entries_shift_idx ON review_entries (shift_id);
 
--- An entry follows the history window of its job or shift. The planner inlines this function.
+-- An entry follows the history window of its job or shift. With joins, the planner scans both tables.
 CREATE FUNCTION list_visible_review_entries(caller_business_id uuid, history_cutoff timestamptz)
 RETURNS SETOF review_entries LANGUAGE sql STABLE AS $$
     SELECT entry.* FROM review_entries AS entry
-    LEFT JOIN jobs ON jobs.id = entry.job_id
-    LEFT JOIN shifts ON shifts.id = entry.shift_id
     WHERE entry.business_id = caller_business_id
-      AND (is_job_visible(jobs, caller_business_id, NULL, history_cutoff)
-           OR is_shift_visible(shifts, caller_business_id, NULL, history_cutoff))
+      AND coalesce(
+          (SELECT is_job_visible(jobs, caller_business_id, NULL, history_cutoff) FROM jobs WHERE id = entry.job_id),
+          (SELECT is_shift_visible(shifts, caller_business_id, NULL, history_cutoff) FROM shifts WHERE id = entry.shift_id))
 $$;

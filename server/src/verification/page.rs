@@ -50,7 +50,9 @@ struct ErrorPage {
 /// The page behind a report's link and QR code. Errors are HTML too.
 #[utoipa::path(get, path = "/verify/{token}", tag = "verification", security(()),
     params(("token" = String, Path)),
-    responses((status = OK, description = "The page", content_type = "text/html")))]
+    responses((status = OK, description = "The page", content_type = "text/html"),
+              (status = "4XX", description = "An error page", content_type = "text/html"),
+              (status = "5XX", description = "An error page", content_type = "text/html")))]
 pub async fn get_verification_page(
     rate_limit: Result<PublicRateLimit>,
     State(state): State<AppState>,

@@ -103,6 +103,19 @@ dd { font-weight: 600; }
 
 .hero { display: grid; gap: 4px; padding: 20px 16px; background: var(--primary); color: #fff; }
 .hero p { font: 500 0.8125rem/1.4 var(--display-font); }
+.pair { display: flex; gap: 8px; padding: 16px 16px 0; }
+.pair figure { position: relative; flex: 1; }
+.pair img { display: block; width: 100%; aspect-ratio: 3 / 2; border-radius: 8px; object-fit: cover; object-position: top; }
+.pair figcaption {
+  position: absolute;
+  bottom: 4px;
+  left: 4px;
+  padding: 0 6px;
+  border-radius: 4px;
+  background: rgb(4 11 17 / 65%);
+  color: #fff;
+  font: 500 0.75rem/1.6 var(--display-font);
+}
 .facts { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; padding: 16px; }
 .facts .wide, .facts .note { grid-column: 1 / -1; }
 .facts .note { padding-top: 12px; border-top: 1px solid var(--border); }
@@ -148,7 +161,7 @@ dd { font-weight: 600; }
 .item { display: flex; flex-direction: column; }
 .item.failed { outline: 2px solid var(--danger-text); }
 .item h3 .secondary { margin-left: 4px; font: 400 0.875rem Nunito, system-ui, sans-serif; }
-/* The stamp band is at the bottom edge, so an image is never cropped. */
+/* The stamp band is at the bottom edge, so an item's own image is never cropped. */
 .picture { display: block; width: 100%; max-height: 70vh; aspect-ratio: auto 4 / 3; background: var(--ink); color: #fff; object-fit: contain; }
 .placeholder { display: grid; place-items: center; background: var(--border); color: var(--text); }
 .caption { display: flex; flex: 1; flex-direction: column; gap: 4px; padding: 12px 16px 0; font-size: 0.875rem; }

@@ -27,6 +27,11 @@
     <h1>{{ proof.title }}</h1>
     <p>{{ proof.edition }}</p>
   </div>
+  <a class="pair" href="#items" aria-label="{{ language.get_text("items") }}">
+    {% for item in proof.items.iter().take(2) %}{% if item.has_thumbnail %}
+    <figure><img alt="" src="/verify/{{ report.link_token }}/media/{{ item.id }}/thumbnail"><figcaption>{{ item.label }}</figcaption></figure>
+    {% endif %}{% endfor %}
+  </a>
   <dl class="facts">
     <div class="wide"><dt>{{ language.get_text("site") }}</dt><dd>{{ proof.site_address }}</dd></div>
     <div><dt>{{ language.get_text("customer") }}</dt><dd>{{ proof.customer_name }}</dd></div>
@@ -48,7 +53,7 @@
   {% endcall %}
 {% endif %}
 
-<div class="section-heading">
+<div class="section-heading" id="items">
   <h2>{{ language.get_text("items") }}</h2>
   <p class="secondary">{{ proof.counts }}</p>
 </div>
