@@ -83,7 +83,8 @@ captureState('review-marked', async ({api, openApp}) => {
 });
 
 captureState('review-empty', async ({api, openApp}) => {
-  const page = await openReviewList(openApp, await api.createBusiness());
+  const {owner} = await arrangeCompletedJob(api);
+  const page = await openReviewList(openApp, owner);
   await expect(page.getByText('Nothing to review')).toBeVisible();
 });
 
@@ -101,6 +102,12 @@ const capturePublicPage = (stateName, {changeData, usePage} = {}) =>
         document.documentElement.style.fontSize = `${scale * 100}%`;
       }, fontScale);
     await page.goto(report.verificationUrl);
+    // The screenshot waits for every image, those below the fold too.
+    await page
+      .locator('img')
+      .evaluateAll(images =>
+        images.forEach(image => (image.loading = 'eager')),
+      );
     await usePage?.(page);
   });
 
