@@ -1,27 +1,24 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import FloatingButton from '@components/buttons/FloatingButton';
-import IconButton from '@components/buttons/IconButton';
 import EmptyState from '@components/feedback/EmptyState';
 import SearchBar from '@components/forms/SearchBar';
 import Card from '@components/layout/Card';
 import Screen from '@components/layout/Screen';
-import ScreenHeader from '@components/layout/ScreenHeader';
 import UnderlineTabs from '@components/layout/UnderlineTabs';
 import PagedList from '@components/lists/PagedList';
 import {useDebouncedValue} from '@hooks/useDebouncedValue';
 import {useCustomerList} from '@hooks/useOwnerRecords';
-import {useProfile} from '@hooks/useProfile';
 import OfflineBanner from '@screens/shared/OfflineBanner';
 import {createStyles} from '@theme/index';
 import CustomerSummary from './customers/CustomerSummary';
+import OwnerTabHeader from './OwnerTabHeader';
 
 const TABS = ['current', 'archived'];
 
 const CustomersScreen = ({navigation}) => {
   const styles = useStyles();
   const {t} = useTranslation('customers');
-  const {business} = useProfile();
   const [tab, setTab] = useState('current');
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText.trim()) || undefined;
@@ -62,13 +59,7 @@ const CustomersScreen = ({navigation}) => {
 
   return (
     <Screen>
-      <ScreenHeader variant="tab" title={t('title')} subtitle={business.name}>
-        <IconButton
-          icon="cog-outline"
-          label={t('common:actions.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </ScreenHeader>
+      <OwnerTabHeader title={t('title')} />
       <SearchBar
         label={t('search')}
         value={searchText}

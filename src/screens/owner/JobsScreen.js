@@ -10,7 +10,6 @@ import IconButton from '@components/buttons/IconButton';
 import EmptyState from '@components/feedback/EmptyState';
 import SearchBar from '@components/forms/SearchBar';
 import Screen from '@components/layout/Screen';
-import ScreenHeader from '@components/layout/ScreenHeader';
 import UnderlineTabs from '@components/layout/UnderlineTabs';
 import {useDebouncedValue} from '@hooks/useDebouncedValue';
 import {useProfile} from '@hooks/useProfile';
@@ -22,6 +21,7 @@ import {createStyles} from '@theme/index';
 import FilterChips from './jobs/FilterChips';
 import FilterSheet from './jobs/FilterSheet';
 import TodayStatistics from './jobs/TodayStatistics';
+import OwnerTabHeader from './OwnerTabHeader';
 import PlanExpiryBanner from './plan/PlanExpiryBanner';
 
 const VIEWS = ['today', 'upcoming', 'past'];
@@ -112,7 +112,7 @@ const JobsScreen = ({navigation}) => {
 
   return (
     <Screen>
-      <ScreenHeader variant="tab" title={t('title')} subtitle={business.name}>
+      <OwnerTabHeader title={t('title')}>
         <IconButton
           icon={isSearching ? 'close' : 'magnify'}
           label={t(isSearching ? 'list.closeSearch' : 'list.search')}
@@ -124,12 +124,7 @@ const JobsScreen = ({navigation}) => {
           hasDot={isFiltered}
           onPress={() => setIsFilterOpen(true)}
         />
-        <IconButton
-          icon="cog-outline"
-          label={t('common:actions.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </ScreenHeader>
+      </OwnerTabHeader>
       {isSearching && (
         <SearchBar
           label={t('list.search')}
