@@ -60,6 +60,13 @@ pub async fn send_action(
     user.post(&format!("/jobs/{job_id}/{action}"), body).await
 }
 
+pub async fn reassign_job(team: &Team, job_id: Uuid, assignee: &TestUser) {
+    let body = json!({"assigneeId": assignee.id});
+    send_action(&team.owner, job_id, "assign", body)
+        .await
+        .expect_success();
+}
+
 pub async fn open_shift(team: &Team, staff: &TestUser) {
     team.app
         .insert_shift(staff, "2027-01-12T16:00:00Z", None)

@@ -3,8 +3,8 @@ use sqlx::PgPool;
 use sqlx::postgres::PgListener;
 
 use super::support::{
-    create_job, get_id, get_job, insert_job_with_media, list_event_kinds, open_shift, schedule_job,
-    send_action,
+    create_job, get_id, get_job, insert_job_with_media, list_event_kinds, open_shift, reassign_job,
+    schedule_job, send_action,
 };
 use crate::support::{START_TIME, create_team};
 
@@ -117,14 +117,7 @@ async fn assign_job_resets_the_start_and_keeps_the_media(pool: PgPool) {
     let colleague = team.app.insert_staff(&team.owner, "Jun Li").await;
     let job_id = insert_job_with_media(&team, "in_progress").await;
 
-    send_action(
-        &team.owner,
-        job_id,
-        "assign",
-        json!({"assigneeId": colleague.id}),
-    )
-    .await
-    .expect_success();
+    reassign_job(&team, job_id, &colleague).await;
 
     let job = get_job(&team.owner, job_id).await;
     assert_eq!(job["startedAt"], json!(null));
@@ -143,14 +136,7 @@ async fn timeline_keeps_both_starts_of_a_reassigned_job(pool: PgPool) {
     send_action(&team.staff, job_id, "start", json!({}))
         .await
         .expect_success();
-    send_action(
-        &team.owner,
-        job_id,
-        "assign",
-        json!({"assigneeId": colleague.id}),
-    )
-    .await
-    .expect_success();
+    reassign_job(&team, job_id, &colleague).await;
     send_action(&colleague, job_id, "start", json!({}))
         .await
         .expect_success();
@@ -185,14 +171,7 @@ async fn assign_job_notifies_the_new_and_the_former_assignee(pool: PgPool) {
     let mut listener = PgListener::connect_with(&pool).await.unwrap();
     listener.listen("live_events").await.unwrap();
 
-    send_action(
-        &team.owner,
-        job_id,
-        "assign",
-        json!({"assigneeId": colleague.id}),
-    )
-    .await
-    .expect_success();
+    reassign_job(&team, job_id, &colleague).await;
 
     for staff_id in [colleague.id, team.staff.id] {
         let notification = listener.recv().await.unwrap();
@@ -206,14 +185,7 @@ async fn former_assignee_of_a_created_job_can_still_upload(pool: PgPool) {
     let team = create_team(pool).await;
     let colleague = team.app.insert_staff(&team.owner, "Jun Li").await;
     let job_id = schedule_job(&team, "Oven clean", START_TIME).await;
-    send_action(
-        &team.owner,
-        job_id,
-        "assign",
-        json!({"assigneeId": colleague.id}),
-    )
-    .await
-    .expect_success();
+    reassign_job(&team, job_id, &colleague).await;
 
     crate::media::support::upload_photo(&team.staff, job_id, "before").await;
 

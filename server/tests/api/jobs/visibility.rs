@@ -4,7 +4,7 @@ use sqlx::PgPool;
 
 use super::support::{
     collect_texts, create_job, edit_job, get_job, insert_job_with_media, list_event_kinds,
-    list_titles, open_shift, schedule_job, send_action,
+    list_titles, open_shift, reassign_job, schedule_job, send_action,
 };
 use crate::support::{START_TIME, create_team};
 
@@ -40,14 +40,7 @@ async fn former_assignee_receives_404_from_every_job_route(pool: PgPool) {
     let team = create_team(pool).await;
     let colleague = team.app.insert_staff(&team.owner, "Jun Li").await;
     let job_id = team.app.insert_job(&team.staff, "in_progress").await;
-    send_action(
-        &team.owner,
-        job_id,
-        "assign",
-        json!({"assigneeId": colleague.id}),
-    )
-    .await
-    .expect_success();
+    reassign_job(&team, job_id, &colleague).await;
 
     team.staff
         .get(&format!("/jobs/{job_id}"))

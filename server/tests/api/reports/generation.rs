@@ -27,8 +27,13 @@ async fn count_printed_logos(pool: PgPool, tier: Tier) -> usize {
     let logo = RgbImage::new(333, 100);
     logo.write_to(&mut png, ImageFormat::Png).unwrap();
     let storage = &visit.app.state.storage;
-    storage.put_bytes("logo.png", png.into_inner()).await.unwrap();
-    visit.execute_sql("UPDATE businesses SET logo_key = 'logo.png'").await;
+    storage
+        .put_bytes("logo.png", png.into_inner())
+        .await
+        .unwrap();
+    visit
+        .execute_sql("UPDATE businesses SET logo_key = 'logo.png'")
+        .await;
     visit.app.set_tier(&visit.owner, tier).await;
     count_in_new_pdf(&visit, "/Width 333").await
 }
