@@ -7,33 +7,35 @@ import {createStyles} from '@theme/index';
 import Sheet from './Sheet';
 
 /**
- * @param {import('./Sheet').SheetProps & {
- *   message?: string,
- *   confirmLabel: string,
- *   cancelLabel?: string,
- *   onConfirm: () => void,
- *   isDestructive?: boolean,
- *   isBusy?: boolean,
- *   error?: string,
- *   children?: import('react').ReactNode,
- * }} props The sheet stays open after `onConfirm`, so that it can show `isBusy` and `error`.
+ * @typedef {object} ConfirmationProps
+ * @property {string} [message]
+ * @property {string} confirmLabel
+ * @property {string} [cancelLabel]
+ * @property {() => void} onConfirm
+ * @property {() => void} onClose
+ * @property {boolean} [isDestructive]
+ * @property {boolean} [isBusy]
+ * @property {string} [error]
+ * @property {import('react').ReactNode} [children]
  */
-const ConfirmationSheet = ({
+
+/** @param {ConfirmationProps} props */
+export const ConfirmationContent = ({
   message,
   confirmLabel,
   cancelLabel,
   onConfirm,
+  onClose,
   isDestructive,
   isBusy,
   error,
   children,
-  ...sheetProps
 }) => {
   const styles = useStyles();
   const {t} = useTranslation();
 
   return (
-    <Sheet {...sheetProps}>
+    <>
       {Boolean(message) && (
         <Text variant="input" color="textSecondary">
           {message}
@@ -51,12 +53,23 @@ const ConfirmationSheet = ({
         <Button
           variant="text"
           label={cancelLabel ?? t('actions.cancel')}
-          onPress={sheetProps.onClose}
+          onPress={onClose}
         />
       </View>
-    </Sheet>
+    </>
   );
 };
+
+/**
+ * Stays open after `onConfirm`, so that it can show `isBusy` and `error`.
+ *
+ * @param {import('./Sheet').SheetProps & ConfirmationProps} props
+ */
+const ConfirmationSheet = ({isOpen, title, ...contentProps}) => (
+  <Sheet isOpen={isOpen} title={title} onClose={contentProps.onClose}>
+    <ConfirmationContent {...contentProps} />
+  </Sheet>
+);
 
 const useStyles = createStyles(({spacing}) => ({
   actions: {gap: spacing.xs, marginTop: spacing.sm},

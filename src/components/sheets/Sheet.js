@@ -126,7 +126,8 @@ const OpenSheet = ({hasWheel, ...contentProps}) => {
 /**
  * A modal bottom sheet that fits its content and scrolls beyond the screen's
  * height. The content renders in `UiProviders`, outside the contexts of the
- * screen, such as navigation and Formik.
+ * screen, such as navigation and Formik. Props reach it one render late, so the
+ * state of a text input must live inside the content.
  *
  * @param {SheetProps & {hasList?: boolean, hasWheel?: boolean, children: import('react').ReactNode}} props
  *   `hasList` gives a fixed height for a `BottomSheetFlatList`. `hasWheel` leaves vertical drags to a picker.
