@@ -5,6 +5,7 @@ import Screen from '@components/layout/Screen';
 import ScreenHeader from '@components/layout/ScreenHeader';
 import ScrollContent from '@components/layout/ScrollContent';
 import {createStyles} from '@theme/index';
+import {useFocusedInputScroll} from './useFocusedInputScroll';
 
 /**
  * A screen whose fields scroll, and whose footer stays above the keyboard.
@@ -14,11 +15,11 @@ import {createStyles} from '@theme/index';
  * @param {import('react').ReactNode} [props.header] Replaces the stack header.
  * @param {import('react').ReactNode} [props.footer]
  * @param {'list' | 'detail'} [props.variant]
- * @param {import('react').Ref<import('react-native').ScrollView>} [props.scrollRef]
  * @param {import('react').ReactNode} props.children
  */
-const FormScreen = ({title, header, footer, variant, scrollRef, children}) => {
+const FormScreen = ({title, header, footer, variant, children}) => {
   const styles = useStyles();
+  const scrollProps = useFocusedInputScroll();
   // The frame starts below the shift banner while that is shown.
   const frame = useSafeAreaFrame();
 
@@ -29,7 +30,7 @@ const FormScreen = ({title, header, footer, variant, scrollRef, children}) => {
         behavior="padding"
         keyboardVerticalOffset={frame.y}
         style={styles.body}>
-        <ScrollContent ref={scrollRef} contentContainerStyle={styles.fields}>
+        <ScrollContent {...scrollProps} contentContainerStyle={styles.fields}>
           {children}
         </ScrollContent>
         {footer && <Footer>{footer}</Footer>}
