@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createFakeServices} from '../../../dev/fakes/services';
 import {renderComponent} from '../../../dev/testing/renderComponent';
 import MediaThumbnail from './MediaThumbnail';
 
@@ -46,4 +47,18 @@ test('includes every state in the accessible name', async () => {
   expect(screen.getByRole('img')).toHaveAccessibleName(
     'Video, Flagged for review, Integrity failed',
   );
+});
+
+test('loads an image that failed offline again on reconnect', async () => {
+  const services = createFakeServices();
+  services.connectivity.setConnected(false);
+  await renderComponent(
+    <MediaThumbnail mediaId="m6" uri="/files/a?s=1" />,
+    services,
+  );
+  fireEvent(getImage(), 'error');
+
+  act(() => services.connectivity.setConnected(true));
+
+  expect(getImage()).toBeOnTheScreen();
 });
