@@ -46,7 +46,11 @@ export const createLiveSocket = ({services, tokenManager}, onEvent) => {
   const openSocket = (attempt, accessToken) => {
     const socket = services.createSocket(url);
     attempt.socket = socket;
-    socket.onopen = () => socket.send(JSON.stringify({accessToken}));
+    // Android ignores `close` on a socket that is still connecting.
+    socket.onopen = () =>
+      attempt === currentAttempt
+        ? socket.send(JSON.stringify({accessToken}))
+        : socket.close();
     socket.onmessage = ({data}) => {
       if (attempt === currentAttempt) {
         failureCount = 0;

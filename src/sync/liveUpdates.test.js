@@ -198,3 +198,15 @@ test('waits while offline and reconnects at once afterwards', async () => {
 
   expect(services.sockets.map(socket => socket.readyState)).toEqual([3, 0]);
 });
+
+test('sends no token on a socket that opens after sign-out', async () => {
+  const environment = createTestEnvironment();
+  const {sessionManager} = await launchRuntime(environment, 'owner');
+  await advanceTime(0);
+  const [socket] = environment.services.sockets;
+  await sessionManager.endSession();
+
+  socket.emitOpen();
+
+  expect(socket.sentMessages).toEqual([]);
+});
