@@ -8,18 +8,27 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
 const formatters = new Map();
 
+const CLOCK_OPTIONS = {
+  hour12: false,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+};
+
+/** Hermes rejects a name that the phone's system lacks, as `Europe/Kyiv` before 2022. The phone's clock then applies. */
+const createFormatter = timeZone => {
+  try {
+    return new Intl.DateTimeFormat('en-US', {...CLOCK_OPTIONS, timeZone});
+  } catch {
+    return new Intl.DateTimeFormat('en-US', CLOCK_OPTIONS);
+  }
+};
+
 const getFormatter = timeZone => {
   if (!formatters.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-    formatters.set(timeZone, formatter);
+    formatters.set(timeZone, createFormatter(timeZone));
   }
   return formatters.get(timeZone);
 };

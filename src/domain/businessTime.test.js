@@ -49,3 +49,12 @@ test('converts to the picker and back without a change', () => {
     {seed: 1},
   );
 });
+
+test("uses the phone's clock for a time zone that the phone lacks", () => {
+  const phoneTime = new Date(2027, 0, 12, 8, 30);
+
+  expect(getLocalDateAndTime(phoneTime, 'Europe/Unknown')).toEqual({
+    date: '2027-01-12',
+    time: '08:30',
+  });
+});
