@@ -111,6 +111,17 @@ test('moves the pin to a pressed point of the map', async () => {
   expect(getValue()).toEqual({...ALDER_STREET, lat: 44.1, lon: -123.2});
 });
 
+test('keeps the camera when the map is pressed', async () => {
+  await renderField(ALDER_STREET);
+
+  fireEvent(screen.getByTestId('map-view'), 'press', {lat: 44.1, lon: -123.2});
+
+  expect(screen.getByTestId('map-view')).toHaveProp(
+    'cameraKey',
+    '44.05207, -123.08675',
+  );
+});
+
 test('clears the pin when the address is replaced', async () => {
   const {getValue} = await renderField(ALDER_STREET);
 

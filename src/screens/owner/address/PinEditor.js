@@ -18,6 +18,34 @@ const PIN_MARKER = {
   element: <JobPin status="assigned" />,
 };
 
+const PinMap = ({position, center, onPress}) => {
+  const styles = useStyles();
+  const {isDark} = useTheme();
+  const {MapView} = useServices();
+  const [lastPress, setLastPress] = useState(null);
+
+  // Framing a pressed point would undo the zoom that the user chose to place it.
+  const coordinates = formatCoordinates(center);
+  const cameraKey =
+    coordinates === lastPress?.coordinates ? lastPress.cameraKey : coordinates;
+
+  const handlePress = point => {
+    setLastPress({coordinates: formatCoordinates(point), cameraKey});
+    onPress(point);
+  };
+
+  return (
+    <MapView
+      fitPositions={[center]}
+      cameraKey={cameraKey}
+      markers={position ? [{...PIN_MARKER, ...position}] : []}
+      isDark={isDark}
+      onPress={handlePress}
+      style={styles.map}
+    />
+  );
+};
+
 /**
  * @param {{
  *   position: import('@services/types').Position | null,
@@ -27,7 +55,6 @@ const PIN_MARKER = {
  */
 const PinEditor = ({position, mapCenter, onChange}) => {
   const styles = useStyles();
-  const {isDark} = useTheme();
   const {t} = useTranslation('address');
   const {MapView, permissions} = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -43,14 +70,7 @@ const PinEditor = ({position, mapCenter, onChange}) => {
     <View style={styles.editor}>
       {hasMap && (
         <View style={styles.mapFrame}>
-          <MapView
-            fitPositions={[mapCenter]}
-            cameraKey={formatCoordinates(mapCenter)}
-            markers={position ? [{...PIN_MARKER, ...position}] : []}
-            isDark={isDark}
-            onPress={onChange}
-            style={styles.map}
-          />
+          <PinMap position={position} center={mapCenter} onPress={onChange} />
         </View>
       )}
       {captions.length > 0 && (
