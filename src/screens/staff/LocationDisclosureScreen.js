@@ -70,7 +70,14 @@ const LocationDisclosureScreen = ({navigation, route}) => {
       </ScrollContent>
       <Footer>
         {isRefused && (
-          <Banner tone="warning" message={t(`disclosure.${status}`)} />
+          <Banner
+            tone="warning"
+            message={t(`disclosure.${status}`)}
+            actionLabel={t('common:actions.settings')}
+            onAction={
+              status === 'disabled' ? permissions.openSettings : undefined
+            }
+          />
         )}
         {status === 'blocked' ? (
           <Button

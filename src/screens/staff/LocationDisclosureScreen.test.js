@@ -70,3 +70,12 @@ test('offers the shift again after access is granted in Settings', async () => {
   expect(services.permissions.getSettingsOpenCount()).toBe(1);
   expect(screen.getByText('Agree and start shift')).toBeOnTheScreen();
 });
+
+test('opens Settings while location is switched off', async () => {
+  const {services} = await renderDisclosure({promptResult: 'disabled'});
+  await pressButton('Agree and start shift');
+
+  await pressButton('Settings');
+
+  expect(services.permissions.getSettingsOpenCount()).toBe(1);
+});
