@@ -1,3 +1,4 @@
+import {useKeepAwake} from '@sayem314/react-native-keep-awake';
 import {useImperativeHandle, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -64,6 +65,9 @@ const CameraView = ({
 
   const {bandElement, captureBand} = useStampBandCapture();
   const {recordVideo, stopRecording} = useVideoRecorder(videoOutput, isActive);
+  // A phone that locks after 30 s would cut a clip short.
+  useKeepAwake();
+
   useCameraControls({
     controller: (isRunning && camera?.controller) || null,
     zoom,

@@ -1,4 +1,5 @@
 import {contents} from '@dr.pogodin/react-native-fs';
+import {useKeepAwake} from '@sayem314/react-native-keep-awake';
 import {act, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {PixelRatio} from 'react-native';
@@ -23,6 +24,9 @@ const mockController = {
 jest.mock('@dr.pogodin/react-native-fs', () =>
   require('../../../dev/testing/nativeFileSystem').createNativeFileSystem(),
 );
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  useKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-nitro-image', () => ({
   Images: {loadFromFileAsync: jest.fn()},
 }));
@@ -371,4 +375,10 @@ describe.each(PLATFORMS)('recordVideo on %s', platform => {
 
     expect((await outcome).message).toBe('not connected');
   });
+});
+
+test('keeps the screen on while it is mounted', () => {
+  render(buildCamera());
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });
