@@ -70,7 +70,12 @@ const useStyles = createStyles(({colors, radii, shadow, spacing}) => ({
     borderRadius: radii.pill,
   },
   flat: {backgroundColor: colors.card},
-  raised: {...shadow, backgroundColor: colors.raised},
+  raised: {
+    ...shadow,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
   overlay: {backgroundColor: colors.scrim},
   selected: {backgroundColor: colors.primary},
   label: {flexShrink: 1},

@@ -55,7 +55,12 @@ const useStyles = createStyles(({colors, radii, shadow}) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  raised: {...shadow, backgroundColor: colors.raised},
+  raised: {
+    ...shadow,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
   tonal: {backgroundColor: colors.primaryTint},
   disabled: {opacity: 0.35},
   dot: {
