@@ -1,6 +1,6 @@
 import {baseApi, toQueryResult} from './baseApi';
 
-const filesApi = baseApi.injectEndpoints({
+export const {useDownloadFileMutation} = baseApi.injectEndpoints({
   endpoints: build => ({
     downloadFile: build.mutation({
       queryFn: (request, {extra}) =>
@@ -8,5 +8,3 @@ const filesApi = baseApi.injectEndpoints({
     }),
   }),
 });
-
-export const {useDownloadFileMutation} = filesApi;

@@ -9,7 +9,11 @@ export const geoApi = baseApi.injectEndpoints({
       transformResponse: ({address}, meta, {lat, lon}) => ({address, lat, lon}),
       keepUnusedDataFor: LOOKUP_LIFETIME_S,
     }),
+    searchAddresses: build.query({
+      query: text => ({url: '/geo/search', params: {q: text}}),
+      keepUnusedDataFor: LOOKUP_LIFETIME_S,
+    }),
   }),
 });
 
-export const {useGetReverseAddressQuery} = geoApi;
+export const {useGetReverseAddressQuery, useSearchAddressesQuery} = geoApi;

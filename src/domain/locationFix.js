@@ -1,4 +1,4 @@
-export const MAX_FIX_AGE_MS = 30 * 1000;
+const MAX_FIX_AGE_MS = 30 * 1000;
 export const MAX_FIX_ACCURACY_M = 50;
 
 const MAX_ON_SITE_DISTANCE_M = 300;

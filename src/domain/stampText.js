@@ -1,10 +1,10 @@
+import {padTwoDigits} from '@utils/text';
+
 const COORDINATE_DECIMALS = 5;
 
 /** The round trip through `Number` turns "-0.00000" into "0.00000". */
 const formatCoordinate = degrees =>
   Number(degrees.toFixed(COORDINATE_DECIMALS)).toFixed(COORDINATE_DECIMALS);
-
-const padTwoDigits = value => String(value).padStart(2, '0');
 
 export const formatUtcOffset = offsetMinutes => {
   const sign = offsetMinutes < 0 ? '-' : '+';

@@ -1,3 +1,5 @@
+import {removeDiacritics} from '@utils/text';
+
 /**
  * @param {string} absolutePath
  * @returns {string}
@@ -20,8 +22,6 @@ export const convertUriToPath = uri =>
  * @returns {string}
  */
 export const sanitizeFileName = fileName =>
-  fileName
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  removeDiacritics(fileName)
     .replace(/[^\w.]+/g, '-')
     .replace(/^\./, 'file.');

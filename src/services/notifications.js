@@ -3,8 +3,8 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from 'react-native-notify-kit';
+import {createSerialExecutor} from '@utils/serialExecutor';
 import {appLifecycle} from './appLifecycle';
-import {createSerialExecutor} from './serialExecutor';
 
 const SHIFT_CHANNEL_ID = 'shift';
 const JOBS_CHANNEL_ID = 'jobs';

@@ -6,8 +6,8 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
+import {createSerialExecutor} from '@utils/serialExecutor';
 import {resolvePath} from './files';
-import {createSerialExecutor} from './serialExecutor';
 
 const SERVICE = 'com.fieldseal.app.tokens';
 const INSTALLATION_MARKER_PATH = 'installation-marker';

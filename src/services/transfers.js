@@ -4,7 +4,7 @@ import {
   readFile,
 } from '@dr.pogodin/react-native-fs';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import {v4 as generateUuid} from 'uuid';
+import {v4 as createUuid} from 'uuid';
 import {
   convertPathToUri,
   convertUriToPath,
@@ -101,7 +101,7 @@ export const createTransfers = () => {
     await previousLaunchCleanup;
 
     // A directory per download keeps the name, and never overwrites a file that is on screen.
-    const directory = `${downloadsDirectory}/${generateUuid()}`;
+    const directory = `${downloadsDirectory}/${createUuid()}`;
     const path = `${directory}/${sanitizeFileName(fileName)}`;
     await mkdir(directory);
 

@@ -1,3 +1,5 @@
+import {createSerialExecutor} from '@utils/serialExecutor';
+
 /**
  * JSON records under one key prefix, one key each, with a format version.
  * Writes run in call order.
@@ -12,13 +14,7 @@ export const createRecordStorage = (
   {keyValueStorage, logger},
   {keyPrefix, version, schema},
 ) => {
-  let lastWrite = Promise.resolve();
-
-  const appendWrite = write => {
-    const result = lastWrite.then(write);
-    lastWrite = result.catch(() => {});
-    return result;
-  };
+  const runSerially = createSerialExecutor();
 
   // An unreadable record stays in storage: a later app version may read it.
   const parseRecord = text => {
@@ -47,14 +43,14 @@ export const createRecordStorage = (
       return text === null ? null : parseRecord(text);
     },
     writeRecord: (id, record) =>
-      appendWrite(() =>
+      runSerially(() =>
         keyValueStorage.setItem(
           keyPrefix + id,
           JSON.stringify({version, record}),
         ),
       ),
     removeRecord: id =>
-      appendWrite(() => keyValueStorage.removeItem(keyPrefix + id)),
-    waitForWrites: () => lastWrite,
+      runSerially(() => keyValueStorage.removeItem(keyPrefix + id)),
+    waitForWrites: () => runSerially(async () => {}),
   };
 };

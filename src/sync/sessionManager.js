@@ -2,6 +2,7 @@ import {object, string} from 'yup';
 import {baseApi} from '@api/baseApi';
 import {observeStore} from '@redux/observeStore';
 import {selectProfile, sessionEnded, sessionStarted} from '@redux/sessionSlice';
+import {createSerialExecutor} from '@utils/serialExecutor';
 import {createRecordStorage} from './recordStorage';
 import {startUserRuntime} from './userRuntime';
 
@@ -29,18 +30,10 @@ export const createSessionManager = runtime => {
     version: 1,
     schema: profileSchema,
   });
+  const runSerially = createSerialExecutor();
   let userRuntime = null;
-  let lastTransition = Promise.resolve();
 
   const logError = error => logger.logError('session storage failed', error);
-
-  const serializeCalls =
-    transition =>
-    (...parameters) => {
-      const result = lastTransition.then(() => transition(...parameters));
-      lastTransition = result.catch(() => {});
-      return result;
-    };
 
   observeStore(store, selectProfile, profile => {
     if (profile) {
@@ -130,9 +123,9 @@ export const createSessionManager = runtime => {
 
   return {
     getUserRuntime: () => userRuntime,
-    startSession: serializeCalls(startSession),
-    endSession: serializeCalls(endSession),
-    restoreSession: serializeCalls(restoreSession),
-    stop: serializeCalls(stopUserRuntime),
+    startSession: session => runSerially(() => startSession(session)),
+    endSession: signOutReason => runSerially(() => endSession(signOutReason)),
+    restoreSession: () => runSerially(restoreSession),
+    stop: () => runSerially(stopUserRuntime),
   };
 };

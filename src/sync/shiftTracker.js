@@ -14,6 +14,7 @@ import {
   shiftExpired,
 } from '@redux/trackingSlice';
 import {i18n} from '@translations/index';
+import {createSerialExecutor} from '@utils/serialExecutor';
 
 /** A provider that is silent for this long is asked for a fix. */
 const MAX_SILENCE_MS = PING_INTERVAL_MS / 2;
@@ -33,12 +34,12 @@ const buildServiceContent = () => ({
  */
 export const startShiftTracker = ({services, store}, queue) => {
   const {appLifecycle, location, logger, notifications, permissions} = services;
+  const runSerially = createSerialExecutor();
   let isStopped = false;
   let isServiceRunning = false;
   let stopWatch = null;
   let lastFixAtMs = 0;
   let fallbackTimer;
-  let lastUpdate = Promise.resolve();
 
   const getTrackedShift = () => {
     const shift = isStopped ? null : selectOpenShift(store.getState());
@@ -120,12 +121,10 @@ export const startShiftTracker = ({services, store}, queue) => {
     return isAllowed && getTrackedShift() ? startSharing() : stopSharing();
   };
 
-  const appendUpdate = update => {
-    lastUpdate = lastUpdate
-      .then(update)
-      .catch(error => logger.logError('updating shift tracking failed', error));
-    return lastUpdate;
-  };
+  const appendUpdate = update =>
+    runSerially(update).catch(error =>
+      logger.logError('updating shift tracking failed', error),
+    );
 
   const handleWatchError = () => appendUpdate(checkLocationAccess);
 

@@ -74,11 +74,15 @@ export const formatRelativeDay = (value, now = new Date()) =>
     ? formatPattern(value, 'EEE d MMM')
     : formatDate(value));
 
+/** @type {(value: DateInput, now?: Date) => string} `Today, 14:00` */
+export const formatRelativeDateTime = (value, now = new Date()) =>
+  `${formatRelativeDay(value, now)}, ${formatTime(value)}`;
+
 /** @type {(value: DateInput, now?: Date) => string} `14:00` today, otherwise `Tomorrow, 07:30`. */
 export const formatDayAndTime = (value, now = new Date()) =>
   differenceInCalendarDays(toDate(value), now) === 0
     ? formatTime(value)
-    : `${formatRelativeDay(value, now)}, ${formatTime(value)}`;
+    : formatRelativeDateTime(value, now);
 
 /** @type {(start: DateInput, end: DateInput) => string} `4 – 10 January` or `28 Dec – 3 Jan`. */
 export const formatDateRange = (start, end) =>

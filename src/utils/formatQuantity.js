@@ -1,6 +1,5 @@
 import {i18n} from '@translations/index';
-
-const padTwoDigits = value => String(value).padStart(2, '0');
+import {padTwoDigits} from './text';
 
 /** @type {(value: number) => string} At most one decimal: `7.5`, or `7,5` in Spanish. */
 export const formatDecimal = value =>

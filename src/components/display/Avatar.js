@@ -4,7 +4,7 @@ import {avatarColors, createStyles} from '@theme/index';
 import {getInitials} from '@utils/formatPerson';
 
 /** @type {(id: string) => string} The same id always gives the same color. */
-export const getAvatarColor = id => {
+const getAvatarColor = id => {
   const hash = [...id].reduce(
     (total, character) => (total * 31 + character.charCodeAt(0)) % 65521,
     0,

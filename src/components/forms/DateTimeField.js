@@ -5,13 +5,17 @@ import Button from '@components/buttons/Button';
 import Sheet from '@components/sheets/Sheet';
 import {useServices} from '@providers/ServicesProvider';
 import {createStyles, useTheme} from '@theme/index';
-import {formatRelativeDay, formatTime} from '@utils/formatDate';
+import {
+  formatRelativeDateTime,
+  formatRelativeDay,
+  formatTime,
+} from '@utils/formatDate';
 import ButtonField from './ButtonField';
 
 const FORMATTERS = {
   date: formatRelativeDay,
   time: formatTime,
-  datetime: value => `${formatRelativeDay(value)}, ${formatTime(value)}`,
+  datetime: formatRelativeDateTime,
 };
 
 /**

@@ -10,16 +10,9 @@ import {createStyles} from '@theme/index';
  * @param {string} [props.title]
  * @param {string} [props.subtitle]
  * @param {'stack' | 'tab'} [props.variant] `stack` has a back button and `tab` a large title.
- * @param {() => void} [props.onBack] Defaults to `navigation.goBack`.
  * @param {import('react').ReactNode} [props.children] Actions at the trailing edge.
  */
-const ScreenHeader = ({
-  title,
-  subtitle,
-  variant = 'stack',
-  onBack,
-  children,
-}) => {
+const ScreenHeader = ({title, subtitle, variant = 'stack', children}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +25,7 @@ const ScreenHeader = ({
           icon="chevron-left"
           size={30}
           label={t('actions.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={navigation.goBack}
         />
       )}
       <View style={styles.titles}>

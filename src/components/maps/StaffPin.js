@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Text from '@components/base/Text';
 import Avatar from '@components/display/Avatar';
+import {isPositionStale} from '@domain/liveMap';
 import {createStyles} from '@theme/index';
 import {getFirstName} from '@utils/formatPerson';
 
-const STALE_AFTER_MINUTES = 10;
 const CAPTION_HEIGHT = 24;
 
 /**
@@ -17,7 +17,7 @@ const CAPTION_HEIGHT = 24;
 const StaffPin = ({id, name, ageMinutes, isSelected}) => {
   const styles = useStyles();
   const {t} = useTranslation();
-  const isStale = ageMinutes > STALE_AFTER_MINUTES;
+  const isStale = isPositionStale(ageMinutes);
   const minutes = Math.floor(ageMinutes);
   const age = minutes < 1 ? t('pin.now') : `${minutes} min`;
   const caption = isStale

@@ -2,11 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Text from '@components/base/Text';
 import Row from '@components/layout/Row';
+import {PHASES} from '@domain/jobRun';
 import {createStyles} from '@theme/index';
 import {formatTimeRange} from '@utils/formatDate';
 import MediaThumbnail from './MediaThumbnail';
 
-const PHASES = ['before', 'after'];
 const TILE_GAP = 6;
 
 /**

@@ -11,15 +11,12 @@ import SkeletonList from '@components/feedback/SkeletonList';
 import SearchBar from '@components/forms/SearchBar';
 import ListRow from '@components/lists/ListRow';
 import {spacing} from '@theme/index';
+import {removeDiacritics} from '@utils/text';
 import Sheet from './Sheet';
 
 /** @typedef {{value: string | null, label: string, description?: string, icon?: string, hasAvatar?: boolean}} Option */
 
-const normalizeText = text =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+const normalizeText = text => removeDiacritics(text).toLowerCase();
 
 const filterOptions = (options, query) => {
   const terms = normalizeText(query).split(/\s+/);

@@ -1,11 +1,12 @@
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, Platform, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import Text from '@components/base/Text';
 import IconButton from '@components/buttons/IconButton';
 import Row from '@components/layout/Row';
 import {createStyles, spacing, ThemeScope} from '@theme/index';
+import {subscribeToBackButton} from './backButton';
 import {
   SheetBackdrop,
   SheetBackground,
@@ -74,20 +75,8 @@ const OpenSheet = ({hasWheel, ...contentProps}) => {
     };
   }, []);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
+  const handleBackPress = useEffectEvent(onClose);
+  useEffect(() => subscribeToBackButton(() => handleBackPress()), []);
 
   return (
     <BottomSheetModal

@@ -7,8 +7,8 @@ import {
   usePhotoOutput,
   useVideoOutput,
 } from 'react-native-vision-camera';
+import {createSerialExecutor} from '@utils/serialExecutor';
 import {resolvePath} from '../files';
-import {createSerialExecutor} from '../serialExecutor';
 import {burnStampBand} from './burnStampBand';
 import {useCameraControls} from './useCameraControls';
 import {useStampBandCapture} from './useStampBandCapture';

@@ -1,4 +1,4 @@
-import {useSearchAddressesQuery} from '@api/addressSearch';
+import {useSearchAddressesQuery} from '@api/geo';
 import {useDebouncedValue} from '@hooks/useDebouncedValue';
 
 const MIN_QUERY_LENGTH = 3;

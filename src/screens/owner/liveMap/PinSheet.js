@@ -2,10 +2,11 @@ import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, View} from 'react-native';
+import {View} from 'react-native';
 import Text from '@components/base/Text';
 import IconButton from '@components/buttons/IconButton';
 import Row from '@components/layout/Row';
+import {subscribeToBackButton} from '@components/sheets/backButton';
 import ShiftBadge from '@screens/shared/hours/ShiftBadge';
 import {createStyles} from '@theme/index';
 import MapSheet from './MapSheet';
@@ -21,17 +22,7 @@ const PinSheet = ({onClose, ...details}) => {
   const {t} = useTranslation('map');
   const {member, job} = details;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return undefined;
-      }
-      return BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      }).remove;
-    }, [onClose]),
-  );
+  useFocusEffect(useCallback(() => subscribeToBackButton(onClose), [onClose]));
 
   return (
     <MapSheet enablePanDownToClose onClose={onClose}>

@@ -8,7 +8,7 @@ import {useProfile} from '@hooks/useProfile';
 /**
  * Explains a limit of the plan, and leads to the Plan screen.
  *
- * @param {{isOpen: boolean, onClose: () => void, reason: 'seats' | 'history' | 'hoursExport' | 'logo'}} props
+ * @param {{isOpen: boolean, onClose: () => void, reason: 'seats' | 'hoursExport' | 'logo'}} props
  */
 const UpgradePrompt = ({isOpen, onClose, reason}) => {
   const {t} = useTranslation('plan');

@@ -24,19 +24,15 @@ const APPEARANCES = {
   },
 };
 
-/**
- * A header action that summarizes the offline queue and opens Uploads.
- *
- * @param {{isHiddenWhenIdle?: boolean}} props
- */
-const SyncIndicator = ({isHiddenWhenIdle}) => {
+/** A header action that summarizes the offline queue and opens Uploads. */
+const SyncIndicator = () => {
   const {t} = useTranslation('uploads');
   const navigation = useNavigation();
   const status = useSelector(selectSyncStatus);
   const waitingCount = useSelector(selectWaitingCount);
   const {key, icon, color} = APPEARANCES[status];
 
-  return status === 'idle' && isHiddenWhenIdle ? null : (
+  return (
     <Chip
       label={t(key, {waitingCount})}
       icon={icon}
