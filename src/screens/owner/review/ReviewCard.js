@@ -8,6 +8,7 @@ import StatusBadge from '@components/display/StatusBadge';
 import Card from '@components/layout/Card';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
+import {useIsNarrowWindow} from '@components/layout/useIsNarrowWindow';
 import MediaThumbnail from '@components/media/MediaThumbnail';
 import {createStyles} from '@theme/index';
 import {formatDayAndTime} from '@utils/formatDate';
@@ -25,6 +26,7 @@ const TILE_SIZE = 72;
 const ReviewCard = ({entry, onOpen, onMarkReviewed, isBusy}) => {
   const styles = useStyles();
   const {t} = useTranslation('proof');
+  const isNarrow = useIsNarrowWindow();
   const {title, badges, explanations, openLabel, route} = describeEntry(entry);
 
   return (
@@ -77,7 +79,7 @@ const ReviewCard = ({entry, onOpen, onMarkReviewed, isBusy}) => {
         />
         <Button
           variant="text"
-          icon="check"
+          icon={isNarrow ? undefined : 'check'}
           label={t('review.markReviewed')}
           isBusy={isBusy}
           onPress={onMarkReviewed}
