@@ -1,7 +1,7 @@
 import {object, string} from 'yup';
 import {buildOptionalText} from './fields';
 
-const MAX_NOTE_LENGTH = 2000;
+const MAX_NOTE_LENGTH = 1000;
 
 export const BLOCKER_REASONS = ['no_access', 'unsafe', 'no_gps', 'other'];
 

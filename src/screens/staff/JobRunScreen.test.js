@@ -98,11 +98,11 @@ describe('completing', () => {
     const {server} = await renderJobRun(buildRunningJob(), BOTH_PHASES);
     await pressButton('Complete');
     const field = await screen.findByLabelText('Note for the customer');
-    fireEvent.changeText(field, 'x'.repeat(2001));
+    fireEvent.changeText(field, 'x'.repeat(1001));
 
     await pressButton('Complete job');
 
-    expect(screen.getByText('Use at most 2000 characters')).toBeOnTheScreen();
+    expect(screen.getByText('Use at most 1000 characters')).toBeOnTheScreen();
     expect(server.state.jobs[0].status).toBe('in_progress');
   });
 
