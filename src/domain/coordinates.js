@@ -53,6 +53,17 @@ export const parseCoordinates = text => {
   return isInRange && hasFraction ? {lat, lon} : null;
 };
 
+/**
+ * Rounds to about 1 cm. A JSON parser can change the 17th digit of a raw
+ * position, which would make an untouched pin count as moved at the next edit.
+ *
+ * @type {(position: import('@services/types').Position) => import('@services/types').Position}
+ */
+export const roundPosition = ({lat, lon}) => ({
+  lat: Number(lat.toFixed(7)),
+  lon: Number(lon.toFixed(7)),
+});
+
 /** @param {import('@services/types').Position} position */
 export const formatCoordinates = ({lat, lon}) =>
   `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

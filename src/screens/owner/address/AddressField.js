@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import TextField from '@components/forms/TextField';
+import {roundPosition} from '@domain/coordinates';
 import {createStyles} from '@theme/index';
 import AddressSuggestions from './AddressSuggestions';
 import PinEditor from './PinEditor';
@@ -46,10 +47,11 @@ const AddressField = ({value, onChange, isAddressLocked, ...fieldProps}) => {
   const handleSelectSuggestion = suggestion => {
     Keyboard.dismiss();
     setTypedText(null);
-    onChange(suggestion);
+    onChange({...suggestion, ...roundPosition(suggestion)});
   };
 
-  const handleChangePosition = ({lat, lon}) => {
+  const handleChangePosition = point => {
+    const {lat, lon} = roundPosition(point);
     setTypedText(null);
     setManualPosition({lat, lon});
     onChange({...value, lat, lon});

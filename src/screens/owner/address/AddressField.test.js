@@ -111,6 +111,17 @@ test('moves the pin to a pressed point of the map', async () => {
   expect(getValue()).toEqual({...ALDER_STREET, lat: 44.1, lon: -123.2});
 });
 
+test('rounds a pressed point to 7 decimals', async () => {
+  const {getValue} = await renderField(ALDER_STREET);
+
+  fireEvent(screen.getByTestId('map-view'), 'press', {
+    lat: 44.0520712345679,
+    lon: -123.086759876543,
+  });
+
+  expect(getValue()).toMatchObject({lat: 44.0520712, lon: -123.0867599});
+});
+
 test('keeps the camera when the map is pressed', async () => {
   await renderField(ALDER_STREET);
 

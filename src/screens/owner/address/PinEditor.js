@@ -6,7 +6,7 @@ import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
 import Banner from '@components/feedback/Banner';
 import JobPin from '@components/maps/JobPin';
-import {formatCoordinates} from '@domain/coordinates';
+import {formatCoordinates, roundPosition} from '@domain/coordinates';
 import {useServices} from '@providers/ServicesProvider';
 import {createStyles, useTheme} from '@theme/index';
 import CoordinatesSheet from './CoordinatesSheet';
@@ -30,7 +30,10 @@ const PinMap = ({position, center, onPress}) => {
     coordinates === lastPress?.coordinates ? lastPress.cameraKey : coordinates;
 
   const handlePress = point => {
-    setLastPress({coordinates: formatCoordinates(point), cameraKey});
+    setLastPress({
+      coordinates: formatCoordinates(roundPosition(point)),
+      cameraKey,
+    });
     onPress(point);
   };
 
