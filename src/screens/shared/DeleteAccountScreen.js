@@ -8,8 +8,9 @@ import Card from '@components/layout/Card';
 import ListRow from '@components/lists/ListRow';
 import {accountDeletionSchema} from '@domain/validation/accounts';
 import {useProfile} from '@hooks/useProfile';
-import {useUnsentCount} from '@hooks/useQueue';
+import {useGetQueue, useUnsentCount} from '@hooks/useQueue';
 import {useRequestForm} from '@hooks/useRequestForm';
+import {useServices} from '@providers/ServicesProvider';
 import {useToast} from '@providers/ToastProvider';
 import {signOut} from '@redux/sessionSlice';
 import AccountForm from './account/AccountForm';
@@ -33,6 +34,8 @@ const DeleteAccountScreen = () => {
   const toast = useToast();
   const {user, business} = useProfile();
   const unsentCount = useUnsentCount();
+  const getQueue = useGetQueue();
+  const {logger} = useServices();
   const [deleteAccount] = useDeleteAccountMutation();
   const translateForRole = key =>
     t(`deletion.${user.role}.${key}`, {businessName: business.name});
@@ -41,8 +44,17 @@ const DeleteAccountScreen = () => {
     initialValues: {password: ''},
     validationSchema: accountDeletionSchema,
     onSubmit: async fields => {
+      const queue = getQueue();
       await deleteAccount(fields).unwrap();
       await dispatch(signOut());
+      // Nobody can sign in to send these entries. An owner can restore the business.
+      if (user.role === 'staff') {
+        await queue
+          .removeEntries(queue.getEntries().map(({id}) => id))
+          .catch(error =>
+            logger.logError('removing unsent entries failed', error),
+          );
+      }
       toast.showSuccess(translateForRole('done'));
     },
   });

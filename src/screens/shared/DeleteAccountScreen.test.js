@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {selectProfile} from '@redux/sessionSlice';
 import {FAKE_PASSWORD} from '../../../dev/fakes/server/accountsRoutes';
+import {buildCapture, buildRunningJob} from '../../../dev/testing/fieldWork';
 import {fillFields, pressButton} from '../../../dev/testing/interactions';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import DeleteAccountScreen from './DeleteAccountScreen';
@@ -34,4 +35,18 @@ test('stays signed in after a wrong password', async () => {
     "This isn't your password",
   );
   expect(selectProfile(store.getState())).not.toBeNull();
+});
+
+test("removes a deleted staff member's unsent photo from the phone", async () => {
+  const {runtime, server, services} = await renderScreen(DeleteAccountScreen, {
+    role: 'staff',
+  });
+  server.failRoute('POST /media');
+  const {saveCapture} = runtime.sessionManager.getUserRuntime();
+  await act(() => saveCapture(buildCapture(services, buildRunningJob())));
+
+  await fillFields({Password: FAKE_PASSWORD});
+  await pressButton('Delete my account');
+
+  expect(services.files.contents.size).toBe(0);
 });
