@@ -7,6 +7,7 @@ import JobStatusBadge from '@components/jobs/JobStatusBadge';
 import Card from '@components/layout/Card';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
+import {countMinutes} from '@domain/businessTime';
 import {createStyles} from '@theme/index';
 import {formatDayAndTime, formatTime} from '@utils/formatDate';
 import {formatDuration} from '@utils/formatQuantity';
@@ -28,8 +29,7 @@ const ClosedJobSummary = ({job}) => {
     );
   }
 
-  const durationMinutes =
-    (Date.parse(completedAt) - Date.parse(startedAt)) / 60000;
+  const durationMinutes = countMinutes(startedAt, completedAt);
   return (
     <Card>
       <Row gap="md">
