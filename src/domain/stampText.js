@@ -1,4 +1,5 @@
-import {padTwoDigits} from '@utils/text';
+// The demo seed loads this module in Node, which resolves no aliases.
+import {padTwoDigits} from '../utils/text.js';
 
 const COORDINATE_DECIMALS = 5;
 
