@@ -3,6 +3,9 @@ import {ApiError, parseResponse} from './errors';
 
 const REQUEST_TIMEOUT_MS = 20000;
 
+/** For a route that reads stored photos and videos before it answers. */
+export const FILE_CHECK_TIMEOUT_MS = 180000;
+
 const CODES_BY_AXIOS_CODE = {
   [AxiosError.ECONNABORTED]: 'timeout',
   [AxiosError.ETIMEDOUT]: 'timeout',

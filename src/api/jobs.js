@@ -1,3 +1,4 @@
+import {FILE_CHECK_TIMEOUT_MS} from './apiClient';
 import {baseApi} from './baseApi';
 import {buildPagedQuery} from './pagination';
 
@@ -41,7 +42,11 @@ export const jobsApi = baseApi.injectEndpoints({
       invalidatesTags: JOB_CHANGE_TAGS,
     }),
     checkJobIntegrity: build.mutation({
-      query: id => ({method: 'POST', url: `/jobs/${id}/integrity-check`}),
+      query: id => ({
+        method: 'POST',
+        url: `/jobs/${id}/integrity-check`,
+        timeout: FILE_CHECK_TIMEOUT_MS,
+      }),
       invalidatesTags: ['Media', 'Review'],
     }),
   }),

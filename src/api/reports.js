@@ -1,8 +1,6 @@
 import {i18n} from '@translations/index';
+import {FILE_CHECK_TIMEOUT_MS} from './apiClient';
 import {baseApi} from './baseApi';
-
-/** The server reads every stored file of the job before it renders. */
-const GENERATION_TIMEOUT_MS = 180000;
 
 const reportsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -16,7 +14,7 @@ const reportsApi = baseApi.injectEndpoints({
         method: 'POST',
         url: '/reports',
         data: {jobId, language: i18n.resolvedLanguage},
-        timeout: GENERATION_TIMEOUT_MS,
+        timeout: FILE_CHECK_TIMEOUT_MS,
       }),
       invalidatesTags: ['Report', 'Job', 'Media', 'Review'],
     }),

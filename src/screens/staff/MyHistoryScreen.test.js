@@ -32,3 +32,14 @@ test('marks a corrected shift and offers no editing', async () => {
   ).toBeOnTheScreen();
   expect(screen.queryByText('Add missed shift')).toBeNull();
 });
+
+test('counts hidden jobs without offering the upgrade', async () => {
+  await renderHistory({hiddenJobCount: 12});
+  await screen.findByText('12 older jobs are hidden on this plan.');
+
+  const labels = screen
+    .getAllByRole('button')
+    .map(({props}) => props.accessibilityLabel);
+
+  expect(labels).toEqual(['Previous week', 'Next week']);
+});

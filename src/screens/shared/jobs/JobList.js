@@ -58,8 +58,8 @@ const JobList = ({filter, onRefresh, ...props}) => {
           ? t('list.hiddenJobs', {count: hiddenCount})
           : t('list.manyHiddenJobs')
       }
-      actionLabel={isOwner ? t('common:actions.upgrade') : undefined}
-      onAction={() => navigation.navigate('Plan')}
+      actionLabel={t('common:actions.upgrade')}
+      onAction={isOwner ? () => navigation.navigate('Plan') : undefined}
     />
   );
 
