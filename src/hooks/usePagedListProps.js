@@ -1,24 +1,31 @@
-import {getErrorMessage} from '@api/errorMessages';
-import {isNetworkError} from '@api/errors';
-import {usePagedItems} from './usePagedItems';
+import {useMemo} from 'react';
+import {getQueryState} from '@api/queryState';
 
 /**
- * The props of `PagedList` for an infinite query. After the query's argument
- * changes, the list never shows the previous argument's items.
+ * The props of `PagedList` for a query made with `buildPagedQuery`. After the
+ * query's argument changes, the list never shows the previous argument's items.
  *
  * @param {object} query The result of the query's hook.
  */
 export const usePagedListProps = query => {
-  const {currentData, error, isFetching} = query;
-  const {items, loadNextPage} = usePagedItems({...query, data: currentData});
+  const {currentData, hasNextPage, isFetching} = query;
+  const items = useMemo(
+    () => currentData?.pages.flatMap(page => page.items) ?? [],
+    [currentData],
+  );
+
+  const loadNextPage = () => {
+    if (hasNextPage && !isFetching) {
+      query.fetchNextPage();
+    }
+  };
+
   return {
+    ...getQueryState(query),
     items,
     hiddenCount: currentData?.pages.at(-1).hiddenCount ?? 0,
-    isLoading: !currentData && (isFetching || !error),
-    error: error && getErrorMessage(error),
-    isOffline: Boolean(error) && isNetworkError(error),
     onRefresh: query.refetch,
-    hasNextPage: query.hasNextPage,
+    hasNextPage,
     isLoadingNextPage: query.isFetchingNextPage,
     onLoadNextPage: loadNextPage,
   };

@@ -11,12 +11,12 @@ import SectionHeading from '@components/layout/SectionHeading';
 import {useCustomerRecord} from '@hooks/useOwnerRecords';
 import JobList from '@screens/shared/jobs/JobList';
 import OfflineBanner from '@screens/shared/OfflineBanner';
+import RecordPlaceholder from '@screens/shared/RecordPlaceholder';
 import ContactCard from './customers/ContactCard';
 import CustomerSummary from './customers/CustomerSummary';
 import {useCustomerActions} from './customers/useCustomerActions';
 import NotesCard from './records/NotesCard';
 import PendingBanner from './records/PendingBanner';
-import RecordPlaceholder from './records/RecordPlaceholder';
 
 const CustomerDetail = ({customer, refetch}) => {
   const {t} = useTranslation('customers');

@@ -10,6 +10,7 @@ import {buildCustomerSchema} from '@domain/validation/jobs';
 import {useCustomerRecord, useSaveRecord} from '@hooks/useOwnerRecords';
 import {useProfile} from '@hooks/useProfile';
 import {useEditorForm} from '@screens/shared/account/useEditorForm';
+import RecordPlaceholder from '@screens/shared/RecordPlaceholder';
 import AddressField from './address/AddressField';
 import ContactFields from './customers/ContactFields';
 import {
@@ -17,7 +18,6 @@ import {
   buildCustomerValues,
 } from './customers/customerValues';
 import EditorFooter from './records/EditorFooter';
-import RecordPlaceholder from './records/RecordPlaceholder';
 import {useFirstValue} from './records/useFirstValue';
 
 const CustomerForm = ({title, customer}) => {

@@ -10,6 +10,7 @@ import ListRow from '@components/lists/ListRow';
 import {findCurrentBlocker} from '@domain/jobTimeline';
 import {useJobRecord} from '@hooks/useOwnerRecords';
 import OfflineBanner from '@screens/shared/OfflineBanner';
+import RecordPlaceholder from '@screens/shared/RecordPlaceholder';
 import {formatDateTime} from '@utils/formatDate';
 import {getFirstName} from '@utils/formatPerson';
 import JobActions from './jobDetail/JobActions';
@@ -18,7 +19,6 @@ import SummaryCard from './jobDetail/SummaryCard';
 import TimelineCard from './jobDetail/TimelineCard';
 import NotesCard from './records/NotesCard';
 import PendingBanner from './records/PendingBanner';
-import RecordPlaceholder from './records/RecordPlaceholder';
 
 const JobDetailScreen = ({navigation, route}) => {
   const {t} = useTranslation('jobs');

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useCustomerRecord, useJobRecord} from '@hooks/useOwnerRecords';
+import RecordPlaceholder from '@screens/shared/RecordPlaceholder';
 import JobForm from './jobEditor/JobForm';
 import {
   buildJobValues,
   buildNewJobValues,
   buildRepeatedJobValues,
 } from './jobEditor/jobValues';
-import RecordPlaceholder from './records/RecordPlaceholder';
 import {useFirstValue} from './records/useFirstValue';
 
 const buildFormProps = ({jobId, repeatJobId, customerId}, job, customer) => {

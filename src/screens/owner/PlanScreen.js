@@ -1,13 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getErrorMessage} from '@api/errorMessages';
-import {isNetworkError} from '@api/errors';
 import {useGetPlanQuery, useRestorePlanMutation} from '@api/plan';
 import Text from '@components/base/Text';
 import Button from '@components/buttons/Button';
 import Banner from '@components/feedback/Banner';
-import ErrorState from '@components/feedback/ErrorState';
-import SkeletonList from '@components/feedback/SkeletonList';
 import Card from '@components/layout/Card';
 import Divider from '@components/layout/Divider';
 import Screen from '@components/layout/Screen';
@@ -15,6 +11,7 @@ import ScreenHeader from '@components/layout/ScreenHeader';
 import ScrollContent from '@components/layout/ScrollContent';
 import {useToastedRequest} from '@hooks/useToastedRequest';
 import OfflineBanner from '@screens/shared/OfflineBanner';
+import QueryPlaceholder from '@screens/shared/QueryPlaceholder';
 import {formatDate} from '@utils/formatDate';
 import SeatMeter from './plan/SeatMeter';
 import TierCard from './plan/TierCard';
@@ -72,29 +69,19 @@ const PlanOverview = ({plan}) => {
 
 const PlanScreen = () => {
   const {t} = useTranslation('plan');
-  const {data: plan, error, isFetching, refetch} = useGetPlanQuery();
-
-  const renderContent = () => {
-    if (plan) {
-      return <PlanOverview plan={plan} />;
-    }
-    if (error && !isFetching) {
-      return (
-        <ErrorState
-          message={getErrorMessage(error)}
-          isOffline={isNetworkError(error)}
-          onRetry={refetch}
-        />
-      );
-    }
-    return <SkeletonList variant="detail" />;
-  };
+  const planQuery = useGetPlanQuery();
 
   return (
     <Screen variant="detail">
       <ScreenHeader title={t('title')} />
       <OfflineBanner />
-      <ScrollContent onRefresh={refetch}>{renderContent()}</ScrollContent>
+      {planQuery.data ? (
+        <ScrollContent onRefresh={planQuery.refetch}>
+          <PlanOverview plan={planQuery.data} />
+        </ScrollContent>
+      ) : (
+        <QueryPlaceholder query={planQuery} />
+      )}
     </Screen>
   );
 };

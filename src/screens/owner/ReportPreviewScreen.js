@@ -40,7 +40,7 @@ const ReportPreviewScreen = ({navigation, route}) => {
       return (
         <ScrollContent>
           <ErrorState
-            isOffline={Boolean(error) && isNetworkError(error)}
+            isOffline={isNetworkError(error)}
             message={getErrorMessage(error ?? {code: 'not_found'})}
             onRetry={refetch}
           />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useGetShiftQuery} from '@api/shifts';
 import Screen from '@components/layout/Screen';
 import ScreenHeader from '@components/layout/ScreenHeader';
-import QueryPlaceholder from '@screens/shared/hours/QueryPlaceholder';
+import QueryPlaceholder from '@screens/shared/QueryPlaceholder';
 import ShiftForm from './shiftEditor/ShiftForm';
 
 /** Params: `userId`, and `shiftId` to correct a shift instead of adding one. */

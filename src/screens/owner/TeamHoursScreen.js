@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getQueryState} from '@api/queryState';
 import {useGetHoursQuery} from '@api/shifts';
 import Banner from '@components/feedback/Banner';
 import EmptyState from '@components/feedback/EmptyState';
@@ -8,7 +9,6 @@ import Screen from '@components/layout/Screen';
 import ScreenHeader from '@components/layout/ScreenHeader';
 import UnderlineTabs from '@components/layout/UnderlineTabs';
 import PagedList from '@components/lists/PagedList';
-import {getListState} from '@screens/shared/hours/getListState';
 import HoursCard from '@screens/shared/hours/HoursCard';
 import TimeZoneNote from '@screens/shared/hours/TimeZoneNote';
 import OfflineBanner from '@screens/shared/OfflineBanner';
@@ -22,7 +22,7 @@ const TeamHoursScreen = ({navigation}) => {
   const [range, setRange] = useState({period: 'week', offset: 0});
   const hoursQuery = useGetHoursQuery(range);
   const hours = hoursQuery.currentData;
-  const listState = getListState(hoursQuery);
+  const listState = getQueryState(hoursQuery);
 
   return (
     <Screen variant="detail">

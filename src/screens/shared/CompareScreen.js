@@ -7,13 +7,13 @@ import Footer from '@components/layout/Footer';
 import Screen from '@components/layout/Screen';
 import ScreenHeader from '@components/layout/ScreenHeader';
 import {PHASES} from '@domain/jobRun';
-import RecordPlaceholder from '@screens/owner/records/RecordPlaceholder';
 import {spacing} from '@theme/index';
 import ComparisonPicker from './media/ComparisonPicker';
 import ComparisonSlider from './media/ComparisonSlider';
 import {useAspectRatio} from './media/useAspectRatio';
 import {listComparableItems, useJobMedia} from './media/useJobMedia';
 import OfflineBanner from './OfflineBanner';
+import RecordPlaceholder from './RecordPlaceholder';
 
 /** Staff shoot the after items in the order of the before items, so equal indexes make the likeliest pair. */
 const findInitialIndex = (optionsByPhase, mediaId) =>

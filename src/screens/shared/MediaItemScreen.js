@@ -10,7 +10,6 @@ import ScreenHeader from '@components/layout/ScreenHeader';
 import ScrollContent from '@components/layout/ScrollContent';
 import {PHASES} from '@domain/jobRun';
 import {useProfile} from '@hooks/useProfile';
-import RecordPlaceholder from '@screens/owner/records/RecordPlaceholder';
 import DetailsCard from './media/DetailsCard';
 import FlagsCard from './media/FlagsCard';
 import IntegrityCard from './media/IntegrityCard';
@@ -18,6 +17,7 @@ import MediaPager from './media/MediaPager';
 import {useIntegrityCheck} from './media/useIntegrityCheck';
 import {listComparableItems, useJobMedia} from './media/useJobMedia';
 import OfflineBanner from './OfflineBanner';
+import RecordPlaceholder from './RecordPlaceholder';
 
 const MediaItemScreen = ({navigation, route}) => {
   const {jobId} = route.params;

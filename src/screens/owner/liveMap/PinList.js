@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {getQueryState} from '@api/queryState';
 import Text from '@components/base/Text';
 import Avatar from '@components/display/Avatar';
 import IconCircle from '@components/display/IconCircle';
@@ -9,7 +10,6 @@ import {JOB_STATUS_APPEARANCES} from '@components/jobs/jobStatuses';
 import Row from '@components/layout/Row';
 import SectionHeading from '@components/layout/SectionHeading';
 import ListRow from '@components/lists/ListRow';
-import {getListState} from '@screens/shared/hours/getListState';
 import {createStyles, useTheme} from '@theme/index';
 import {formatDayAndTime} from '@utils/formatDate';
 import {formatPresence} from './formatPresence';
@@ -108,7 +108,7 @@ const PinList = ({List, query, now, notice, onSelect, ...props}) => {
         notice && <View style={styles.notice}>{notice}</View>
       }
       ListEmptyComponent={
-        getListState(query).isLoading ? (
+        getQueryState(query).isLoading ? (
           <SkeletonList variant="person" count={3} />
         ) : null
       }

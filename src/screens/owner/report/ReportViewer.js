@@ -49,7 +49,7 @@ const ReportViewer = ({report, reportList, onGenerate}) => {
 
   const renderDocument = () => {
     if (error || isUnreadable) {
-      const isOffline = Boolean(error) && isNetworkError(error);
+      const isOffline = isNetworkError(error);
       const cause = error ? getErrorMessage(error) : t('report.unreadable');
       return (
         <ScrollContent>

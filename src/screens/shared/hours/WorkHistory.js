@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getQueryState} from '@api/queryState';
 import {useGetTimesheetQuery} from '@api/shifts';
 import Button from '@components/buttons/Button';
 import EmptyState from '@components/feedback/EmptyState';
 import UnderlineTabs from '@components/layout/UnderlineTabs';
 import PagedList from '@components/lists/PagedList';
 import JobList from '../jobs/JobList';
-import {getListState} from './getListState';
 import HoursCard from './HoursCard';
 import ShiftRows from './ShiftRows';
 import TimeZoneNote from './TimeZoneNote';
@@ -37,7 +37,7 @@ const WorkHistory = ({
   const [range, setRange] = useState(initialRange);
   const timesheetQuery = useGetTimesheetQuery({userId, ...range});
   const timesheet = timesheetQuery.currentData;
-  const timesheetState = getListState(timesheetQuery);
+  const timesheetState = getQueryState(timesheetQuery);
   const shifts = timesheet?.shifts ?? [];
 
   const listProps = {

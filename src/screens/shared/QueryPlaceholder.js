@@ -1,11 +1,11 @@
+import {getQueryState} from '@api/queryState';
 import ErrorState from '@components/feedback/ErrorState';
 import SkeletonList from '@components/feedback/SkeletonList';
 import ScrollContent from '@components/layout/ScrollContent';
-import {getListState} from './getListState';
 
-/** @param {{query: object}} props The result of a query hook that has no data yet. */
+/** @param {{query: {error?: object, isFetching?: boolean, refetch?: () => unknown}}} props A query that has no data yet. */
 const QueryPlaceholder = ({query}) => {
-  const {isLoading, error, isOffline} = getListState(query);
+  const {isLoading, error, isOffline} = getQueryState(query);
 
   return (
     <ScrollContent>
