@@ -9,7 +9,6 @@ import {getErrorMessage, getFieldErrors} from '@api/errorMessages';
  * @param {import('formik').FormikConfig<object>} config
  * @returns {{
  *   formik: import('formik').FormikProps<object>,
- *   submitForm: () => void,
  *   linkInput: (name: string, nextName?: string) => object,
  * }} `linkInput` returns the props of a `FormField` whose return key focuses `nextName`, or else submits.
  */
@@ -55,5 +54,5 @@ export const useRequestForm = ({onSubmit, ...config}) => {
       : {returnKeyType: 'done', onSubmitEditing: submitForm}),
   });
 
-  return {formik, submitForm, linkInput};
+  return {formik, linkInput};
 };

@@ -8,13 +8,13 @@ import {
 } from '@api/auth';
 import CodeField from '@components/forms/CodeField';
 import FormField from '@components/forms/FormField';
+import SubmitButton from '@components/forms/SubmitButton';
 import {emailSchema, passwordResetSchema} from '@domain/validation/accounts';
 import {useRequestForm} from '@hooks/useRequestForm';
 import {useToast} from '@providers/ToastProvider';
 import {startSession} from '@redux/sessionSlice';
 import NewPasswordField from '@screens/shared/account/NewPasswordField';
 import ResendCodeButton from '@screens/shared/account/ResendCodeButton';
-import SubmitButton from '@screens/shared/account/SubmitButton';
 import AuthForm from './parts/AuthForm';
 
 const EmailStep = ({email = '', onSent}) => {

@@ -3,11 +3,11 @@ import {useDispatch} from 'react-redux';
 import {useCheckInviteMutation, useRedeemInviteMutation} from '@api/auth';
 import CodeField from '@components/forms/CodeField';
 import FormField from '@components/forms/FormField';
+import SubmitButton from '@components/forms/SubmitButton';
 import {inviteCheckSchema, newMemberSchema} from '@domain/validation/accounts';
 import {useRequestForm} from '@hooks/useRequestForm';
 import {startSession} from '@redux/sessionSlice';
 import NewPasswordField from '@screens/shared/account/NewPasswordField';
-import SubmitButton from '@screens/shared/account/SubmitButton';
 import AuthForm from './parts/AuthForm';
 
 const CodeStep = ({onChecked}) => {

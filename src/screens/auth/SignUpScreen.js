@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useSignUpMutation} from '@api/auth';
 import FormField from '@components/forms/FormField';
+import SubmitButton from '@components/forms/SubmitButton';
 import {useDiscardConfirmation} from '@components/forms/useDiscardConfirmation';
 import {signUpSchema} from '@domain/validation/accounts';
 import {useRequestForm} from '@hooks/useRequestForm';
 import {startSession} from '@redux/sessionSlice';
 import NewPasswordField from '@screens/shared/account/NewPasswordField';
-import SubmitButton from '@screens/shared/account/SubmitButton';
 import AuthForm from './parts/AuthForm';
 
 const SignUpScreen = () => {

@@ -5,11 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import FormField from '@components/forms/FormField';
 import FormScreen from '@components/forms/FormScreen';
+import SubmitButton from '@components/forms/SubmitButton';
 import {EntryType} from '@domain/queueEntries';
 import {buildCustomerSchema} from '@domain/validation/jobs';
+import {useEditorForm} from '@hooks/useEditorForm';
 import {useCustomerRecord, useSaveRecord} from '@hooks/useOwnerRecords';
 import {useProfile} from '@hooks/useProfile';
-import {useEditorForm} from '@screens/shared/account/useEditorForm';
 import RecordPlaceholder from '@screens/shared/RecordPlaceholder';
 import AddressField from './address/AddressField';
 import ContactFields from './customers/ContactFields';
@@ -17,7 +18,6 @@ import {
   buildCustomerPayload,
   buildCustomerValues,
 } from './customers/customerValues';
-import EditorFooter from './records/EditorFooter';
 import {useFirstValue} from './records/useFirstValue';
 
 const CustomerForm = ({title, customer}) => {
@@ -35,7 +35,7 @@ const CustomerForm = ({title, customer}) => {
     });
   };
 
-  const {formik, submitForm, linkInput, discardSheet} = useEditorForm({
+  const {formik, linkInput, discardSheet} = useEditorForm({
     initialValues: buildCustomerValues(customer),
     validationSchema: buildCustomerSchema(useProfile().business.country),
     onSubmit: saveCustomer,
@@ -49,9 +49,7 @@ const CustomerForm = ({title, customer}) => {
     <FormikProvider value={formik}>
       <FormScreen
         title={title}
-        footer={
-          <EditorFooter label={t('editor.save')} onSubmit={submitForm} />
-        }>
+        footer={<SubmitButton label={t('editor.save')} hasValidationNotice />}>
         <ContactFields linkInput={linkInput} nextName="site" />
         <FormField
           name="site"

@@ -3,9 +3,9 @@ import {useChangePasswordMutation} from '@api/account';
 import Banner from '@components/feedback/Banner';
 import FormField from '@components/forms/FormField';
 import {passwordChangeSchema} from '@domain/validation/accounts';
+import {useEditorForm} from '@hooks/useEditorForm';
 import AccountForm from './account/AccountForm';
 import NewPasswordField from './account/NewPasswordField';
-import {useEditorForm} from './account/useEditorForm';
 
 const ChangePasswordScreen = () => {
   const {t} = useTranslation('settings');

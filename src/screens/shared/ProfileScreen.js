@@ -6,11 +6,11 @@ import {
   buildProfileSchema,
   isDifferentEmail,
 } from '@domain/validation/accounts';
+import {useEditorForm} from '@hooks/useEditorForm';
 import {useProfile} from '@hooks/useProfile';
 import {createStyles} from '@theme/index';
 import {formatPhone} from '@utils/formatPerson';
 import AccountForm from './account/AccountForm';
-import {useEditorForm} from './account/useEditorForm';
 
 const ProfileScreen = () => {
   const styles = useStyles();

@@ -7,13 +7,13 @@ import Banner from '@components/feedback/Banner';
 import DateTimeField from '@components/forms/DateTimeField';
 import FormField from '@components/forms/FormField';
 import FormScreen from '@components/forms/FormScreen';
+import SubmitButton from '@components/forms/SubmitButton';
 import {EntryType} from '@domain/queueEntries';
 import {jobSchema} from '@domain/validation/jobs';
+import {useEditorForm} from '@hooks/useEditorForm';
 import {useSaveRecord} from '@hooks/useOwnerRecords';
-import {useEditorForm} from '@screens/shared/account/useEditorForm';
 import AddressField from '../address/AddressField';
 import {buildCustomerPayload} from '../customers/customerValues';
-import EditorFooter from '../records/EditorFooter';
 import AssigneeField from './AssigneeField';
 import CustomerField from './CustomerField';
 import {buildJobPayload} from './jobValues';
@@ -51,7 +51,7 @@ const JobForm = ({title, initialValues, job}) => {
     });
   };
 
-  const {formik, submitForm, discardSheet} = useEditorForm({
+  const {formik, discardSheet} = useEditorForm({
     initialValues,
     validationSchema: jobSchema,
     onSubmit: saveJob,
@@ -65,9 +65,9 @@ const JobForm = ({title, initialValues, job}) => {
       <FormScreen
         title={title}
         footer={
-          <EditorFooter
+          <SubmitButton
             label={t(isDraft ? 'editor.saveDraft' : 'editor.save')}
-            onSubmit={submitForm}
+            hasValidationNotice
           />
         }>
         {isLocked && (

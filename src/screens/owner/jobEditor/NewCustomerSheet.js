@@ -1,7 +1,7 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import Text from '@components/base/Text';
-import Button from '@components/buttons/Button';
+import SubmitButton from '@components/forms/SubmitButton';
 import Sheet from '@components/sheets/Sheet';
 import {buildCustomerSchema} from '@domain/validation/jobs';
 import {useProfile} from '@hooks/useProfile';
@@ -11,7 +11,7 @@ import {buildCustomerValues} from '../customers/customerValues';
 
 const NewCustomerForm = ({name, onSubmit}) => {
   const {t} = useTranslation('jobs');
-  const {formik, submitForm, linkInput} = useRequestForm({
+  const {formik, linkInput} = useRequestForm({
     initialValues: buildCustomerValues({name}),
     validationSchema: buildCustomerSchema(useProfile().business.country),
     onSubmit,
@@ -21,7 +21,7 @@ const NewCustomerForm = ({name, onSubmit}) => {
     <FormikProvider value={formik}>
       <Text color="textSecondary">{t('editor.newCustomerHint')}</Text>
       <ContactFields linkInput={linkInput} />
-      <Button label={t('editor.addCustomer')} onPress={submitForm} />
+      <SubmitButton label={t('editor.addCustomer')} />
     </FormikProvider>
   );
 };

@@ -1,21 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
 import {addHours} from 'date-fns/addHours';
 import {FormikProvider} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSaveShiftMutation} from '@api/shifts';
 import {useGetStaffMemberQuery} from '@api/staff';
-import Button from '@components/buttons/Button';
-import Banner from '@components/feedback/Banner';
 import FormField from '@components/forms/FormField';
 import FormScreen from '@components/forms/FormScreen';
-import {useDiscardConfirmation} from '@components/forms/useDiscardConfirmation';
+import SubmitButton from '@components/forms/SubmitButton';
 import Card from '@components/layout/Card';
 import ValueRow from '@components/lists/ValueRow';
 import {countMinutes} from '@domain/businessTime';
 import {shiftSchema} from '@domain/validation/shift';
-import {useRequestForm} from '@hooks/useRequestForm';
-import {useToast} from '@providers/ToastProvider';
+import {useEditorForm} from '@hooks/useEditorForm';
 import PersonSummary from '@screens/shared/hours/PersonSummary';
 import TimeZoneNote from '@screens/shared/hours/TimeZoneNote';
 import {useShiftFormat} from '@screens/shared/hours/useShiftFormat';
@@ -42,30 +38,24 @@ const buildInitialValues = shift => {
 /** @param {{title: string, userId: string, shift?: import('@api/schema').ShiftDetail}} props Adds a shift when `shift` is omitted. */
 const ShiftForm = ({title, userId, shift}) => {
   const {t} = useTranslation('shifts');
-  const navigation = useNavigation();
-  const {showSuccess} = useToast();
   const {formatShiftRange} = useShiftFormat();
   const name = useGetStaffMemberQuery(userId).data?.name ?? shift?.userName;
   const [saveShift] = useSaveShiftMutation();
   const [initialValues] = useState(() => buildInitialValues(shift));
 
-  const {formik, submitForm} = useRequestForm({
+  const {formik, discardSheet} = useEditorForm({
     initialValues,
     validationSchema: shiftSchema,
-    onSubmit: async ({startedAt, endedAt, reason}) => {
-      await saveShift({
+    successMessage: t(shift ? 'editor.corrected' : 'editor.added'),
+    onSubmit: ({startedAt, endedAt, reason}) =>
+      saveShift({
         userId,
         shiftId: shift?.id,
         startedAt: startedAt.toISOString(),
         endedAt: endedAt.toISOString(),
         reason,
-      }).unwrap();
-      showSuccess(t(shift ? 'editor.corrected' : 'editor.added'));
-      allowLeaving();
-      navigation.goBack();
-    },
+      }).unwrap(),
   });
-  const {discardSheet, allowLeaving} = useDiscardConfirmation(formik.dirty);
   const {startedAt, endedAt} = formik.values;
   const isEndSuggested =
     endedAt?.getTime() === Date.parse(findSuggestedEnd(shift));
@@ -77,14 +67,9 @@ const ShiftForm = ({title, userId, shift}) => {
       <FormScreen
         title={title}
         footer={
-          <>
-            {formik.status && <Banner tone="danger" message={formik.status} />}
-            <Button
-              label={t(shift ? 'editor.saveCorrection' : 'editor.saveAddition')}
-              isBusy={formik.isSubmitting}
-              onPress={submitForm}
-            />
-          </>
+          <SubmitButton
+            label={t(shift ? 'editor.saveCorrection' : 'editor.saveAddition')}
+          />
         }>
         {name && (
           <PersonSummary

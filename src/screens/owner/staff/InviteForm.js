@@ -4,10 +4,10 @@ import {useCreateInviteMutation} from '@api/staff';
 import Text from '@components/base/Text';
 import Banner from '@components/feedback/Banner';
 import FormField from '@components/forms/FormField';
+import SubmitButton from '@components/forms/SubmitButton';
 import {emailSchema} from '@domain/validation/accounts';
 import {useIsConnected} from '@hooks/useIsConnected';
 import {useRequestForm} from '@hooks/useRequestForm';
-import SubmitButton from '@screens/shared/account/SubmitButton';
 
 /** @param {{onCreated: (invite: import('@api/schema').CreatedInvite) => void, onSeatLimit: () => void}} props */
 const InviteForm = ({onCreated, onSeatLimit}) => {

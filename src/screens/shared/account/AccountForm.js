@@ -2,8 +2,8 @@ import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import FormScreen from '@components/forms/FormScreen';
 import Banner from '@components/feedback/Banner';
+import SubmitButton from '@components/forms/SubmitButton';
 import {useIsConnected} from '@hooks/useIsConnected';
-import SubmitButton from './SubmitButton';
 
 /**
  * A screen of a `useRequestForm` form. Its changes are not queued, so it warns while offline.

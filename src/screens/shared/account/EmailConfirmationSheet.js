@@ -10,13 +10,13 @@ import Button from '@components/buttons/Button';
 import Banner from '@components/feedback/Banner';
 import CodeField from '@components/forms/CodeField';
 import FormField from '@components/forms/FormField';
+import SubmitButton from '@components/forms/SubmitButton';
 import Sheet from '@components/sheets/Sheet';
 import {codeSchema} from '@domain/validation/accounts';
 import {useProfile} from '@hooks/useProfile';
 import {useRequestForm} from '@hooks/useRequestForm';
 import {useToast} from '@providers/ToastProvider';
 import ResendCodeButton from './ResendCodeButton';
-import SubmitButton from './SubmitButton';
 
 const CodeForm = ({email, onConfirmed}) => {
   const {t} = useTranslation('auth');

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDiscardConfirmation} from '@components/forms/useDiscardConfirmation';
-import {useRequestForm} from '@hooks/useRequestForm';
 import {useToast} from '@providers/ToastProvider';
+import {useRequestForm} from './useRequestForm';
 
 /**
  * A `useRequestForm` form that leaves its screen once saved, and asks before discarding changes.
