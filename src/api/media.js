@@ -1,7 +1,7 @@
 import {FILE_CHECK_TIMEOUT_MS} from './apiClient';
 import {baseApi} from './baseApi';
 
-export const mediaApi = baseApi.injectEndpoints({
+export const {useCheckMediaIntegrityMutation} = baseApi.injectEndpoints({
   endpoints: build => ({
     checkMediaIntegrity: build.mutation({
       query: id => ({
@@ -13,5 +13,3 @@ export const mediaApi = baseApi.injectEndpoints({
     }),
   }),
 });
-
-export const {useCheckMediaIntegrityMutation} = mediaApi;

@@ -2,7 +2,12 @@ import {i18n} from '@translations/index';
 import {FILE_CHECK_TIMEOUT_MS} from './apiClient';
 import {baseApi} from './baseApi';
 
-const reportsApi = baseApi.injectEndpoints({
+export const {
+  useGetReportsQuery,
+  useCreateReportMutation,
+  useEmailReportMutation,
+  useRevokeReportLinkMutation,
+} = baseApi.injectEndpoints({
   endpoints: build => ({
     getReports: build.query({
       query: jobId => `/jobs/${jobId}/reports`,
@@ -28,10 +33,3 @@ const reportsApi = baseApi.injectEndpoints({
     }),
   }),
 });
-
-export const {
-  useGetReportsQuery,
-  useCreateReportMutation,
-  useEmailReportMutation,
-  useRevokeReportLinkMutation,
-} = reportsApi;

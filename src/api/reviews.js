@@ -1,7 +1,11 @@
 import {baseApi} from './baseApi';
 import {buildPagedQuery} from './pagination';
 
-const reviewsApi = baseApi.injectEndpoints({
+export const {
+  useGetReviewCountQuery,
+  useGetReviewsInfiniteQuery,
+  useUpdateReviewMutation,
+} = baseApi.injectEndpoints({
   endpoints: build => ({
     getReviewCount: build.query({
       query: () => '/reviews/count',
@@ -21,9 +25,3 @@ const reviewsApi = baseApi.injectEndpoints({
     }),
   }),
 });
-
-export const {
-  useGetReviewCountQuery,
-  useGetReviewsInfiniteQuery,
-  useUpdateReviewMutation,
-} = reviewsApi;

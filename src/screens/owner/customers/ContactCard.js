@@ -2,15 +2,13 @@ import {useTranslation} from 'react-i18next';
 import IconButton from '@components/buttons/IconButton';
 import Card from '@components/layout/Card';
 import ListRow from '@components/lists/ListRow';
-import {useServices} from '@providers/ServicesProvider';
-import {useToast} from '@providers/ToastProvider';
+import {useOpenUrl} from '@hooks/useOpenUrl';
 import {formatPhone} from '@utils/formatPerson';
 
 /** @param {{customer: import('@api/schema').Customer}} props */
 const ContactCard = ({customer: {phone, email, address}}) => {
   const {t} = useTranslation('customers');
-  const {links} = useServices();
-  const {showError} = useToast();
+  const openUrl = useOpenUrl();
   // A queued number is still as the owner typed it.
   const phoneDigits = phone?.replace(/[^\d+]/g, '');
 
@@ -20,9 +18,7 @@ const ContactCard = ({customer: {phone, email, address}}) => {
       size={20}
       icon={icon}
       label={label}
-      onPress={() =>
-        links.openUrl(url).catch(() => showError(t('detail.linkFailed')))
-      }
+      onPress={() => openUrl(url)}
     />
   );
 

@@ -1,5 +1,3 @@
-import {differenceInMinutes} from 'date-fns/differenceInMinutes';
-import {startOfMinute} from 'date-fns/startOfMinute';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '@components/base/Text';
@@ -8,23 +6,21 @@ import Card from '@components/layout/Card';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
 import ValueRow from '@components/lists/ValueRow';
-import {formatRelativeDay, formatTime} from '@utils/formatDate';
+import {countMinutes} from '@domain/businessTime';
+import {formatRelativeDateTime} from '@utils/formatDate';
 import {formatDuration} from '@utils/formatQuantity';
-
-const formatMoment = time => `${formatRelativeDay(time)}, ${formatTime(time)}`;
 
 const describeTiming = ({status, scheduledAt, startedAt, completedAt}, t) => {
   if (status === 'completed') {
-    // Whole minutes, so the duration agrees with the timeline's clock times.
-    const minutes = differenceInMinutes(
-      startOfMinute(new Date(completedAt)),
-      startOfMinute(new Date(startedAt)),
-    );
+    const minutes = countMinutes(startedAt, completedAt);
     return {label: t('detail.duration'), value: formatDuration(minutes)};
   }
   return status === 'in_progress'
-    ? {label: t('detail.started'), value: formatMoment(startedAt)}
-    : {label: t('detail.scheduled'), value: formatMoment(scheduledAt)};
+    ? {label: t('detail.started'), value: formatRelativeDateTime(startedAt)}
+    : {
+        label: t('detail.scheduled'),
+        value: formatRelativeDateTime(scheduledAt),
+      };
 };
 
 /** @param {{job: import('@api/schema').Job}} props */

@@ -6,8 +6,7 @@ import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
 import JobCard from '@components/jobs/JobCard';
 import Card from '@components/layout/Card';
-import {useServices} from '@providers/ServicesProvider';
-import {useToast} from '@providers/ToastProvider';
+import {useOpenUrl} from '@hooks/useOpenUrl';
 import PersonSummary from '@screens/shared/hours/PersonSummary';
 import {useShiftFormat} from '@screens/shared/hours/useShiftFormat';
 import {formatPresence} from './formatPresence';
@@ -20,18 +19,13 @@ import {formatPresence} from './formatPresence';
 const PinDetails = ({member, job, now}) => {
   const {t} = useTranslation('map');
   const navigation = useNavigation();
-  const {links} = useServices();
-  const {showError} = useToast();
+  const openUrl = useOpenUrl();
   const {formatShiftRange} = useShiftFormat();
   const hasMediaCounts = member && job?.status === 'in_progress';
 
   const openMember = () =>
     navigation.navigate('StaffDetail', {userId: member.userId});
   const openJob = () => navigation.navigate('JobDetail', {jobId: job.id});
-  const callMember = () =>
-    links
-      .openUrl(`tel:${member.phone}`)
-      .catch(() => showError(t('details.callFailed')));
 
   return (
     <>
@@ -61,7 +55,7 @@ const PinDetails = ({member, job, now}) => {
             variant="outline"
             icon="phone-outline"
             label={t('common:actions.call')}
-            onPress={callMember}
+            onPress={() => openUrl(`tel:${member.phone}`)}
           />
         )}
         <Button

@@ -4,6 +4,7 @@ import {getErrorMessage} from '@api/errorMessages';
 import {useRevokeReportLinkMutation} from '@api/reports';
 import ActionSheet from '@components/sheets/ActionSheet';
 import ConfirmationSheet from '@components/sheets/ConfirmationSheet';
+import {useOpenUrl} from '@hooks/useOpenUrl';
 import {useServices} from '@providers/ServicesProvider';
 import {useToast} from '@providers/ToastProvider';
 
@@ -14,7 +15,8 @@ import {useToast} from '@providers/ToastProvider';
  */
 const LinkSheet = ({report, jobTitle, hasOtherLinks, isOpen, onClose}) => {
   const {t} = useTranslation('proof');
-  const {links, sharing} = useServices();
+  const {sharing} = useServices();
+  const openUrl = useOpenUrl();
   const {showError, showSuccess} = useToast();
   const [revokeLink, revocation] = useRevokeReportLinkMutation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -27,9 +29,6 @@ const LinkSheet = ({report, jobTitle, hasOtherLinks, isOpen, onClose}) => {
         message: t('link.shareMessage', {jobTitle, url}),
       })
       .catch(() => showError(t('report.shareFailed')));
-
-  const openLink = () =>
-    links.openUrl(url).catch(() => showError(t('link.openFailed')));
 
   const closeConfirmation = () => {
     setIsConfirming(false);
@@ -61,7 +60,7 @@ const LinkSheet = ({report, jobTitle, hasOtherLinks, isOpen, onClose}) => {
             icon: 'open-in-new',
             label: t('link.open'),
             description: t('link.openHint'),
-            onPress: openLink,
+            onPress: () => openUrl(url),
           },
           {
             icon: 'link-variant-off',

@@ -7,8 +7,8 @@ import {
 import Banner from '@components/feedback/Banner';
 import ActionSheet from '@components/sheets/ActionSheet';
 import Sheet from '@components/sheets/Sheet';
+import {useOpenUrl} from '@hooks/useOpenUrl';
 import {useToastedRequest} from '@hooks/useToastedRequest';
-import {useServices} from '@providers/ServicesProvider';
 import {useToast} from '@providers/ToastProvider';
 import UpgradePrompt from '@screens/owner/plan/UpgradePrompt';
 import RequestConfirmationSheet from '@screens/shared/account/RequestConfirmationSheet';
@@ -23,7 +23,7 @@ import ReassignmentSheet from './ReassignmentSheet';
 const StaffActions = ({member, isOpen, onClose}) => {
   const {t} = useTranslation('staff');
   const toast = useToast();
-  const {links} = useServices();
+  const openUrl = useOpenUrl();
   const [deactivateMember] = useDeactivateStaffMemberMutation();
   const [reactivateMember] = useReactivateStaffMemberMutation();
   const [openSheet, setOpenSheet] = useState(null);
@@ -51,7 +51,6 @@ const StaffActions = ({member, isOpen, onClose}) => {
     }
     return t('reactivation.done', {name});
   });
-  const [openUrl] = useToastedRequest(url => links.openUrl(url));
 
   const actions = [
     member.phone && {

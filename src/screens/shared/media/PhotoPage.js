@@ -19,8 +19,6 @@ const PhotoPage = ({item, isActive, onZoom}) => {
         onPress={onZoom}
         style={StyleSheet.absoluteFill}>
         <MediaImage
-          // Remounting forgets a failed load, so a reconnect tries again.
-          key={String(isConnected)}
           item={item}
           resolution={isActive ? 'screen' : 'thumbnail'}
           fallback={

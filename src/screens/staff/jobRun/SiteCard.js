@@ -5,8 +5,7 @@ import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
 import Card from '@components/layout/Card';
 import {isJobOpen} from '@domain/jobRun';
-import {useServices} from '@providers/ServicesProvider';
-import {useToast} from '@providers/ToastProvider';
+import {useOpenUrl} from '@hooks/useOpenUrl';
 
 /** Uses the pin, because a typed address may be missing from the maps app. */
 const buildDirectionsUrl = ({siteLat, siteLon}) => {
@@ -19,11 +18,7 @@ const buildDirectionsUrl = ({siteLat, siteLon}) => {
 /** @param {{job: import('@domain/jobRun').RunJob}} props */
 const SiteCard = ({job}) => {
   const {t} = useTranslation('run');
-  const {links} = useServices();
-  const {showError} = useToast();
-
-  const openUrl = url =>
-    links.openUrl(url).catch(() => showError(t('job.linkFailed')));
+  const openUrl = useOpenUrl();
 
   return (
     <Card>
