@@ -1,7 +1,9 @@
-// The demo seed loads this module in Node, which resolves no aliases.
-import {padTwoDigits} from '../utils/text.js';
+// The demo seed loads this module in Node, so it imports nothing through an alias.
 
 const COORDINATE_DECIMALS = 5;
+
+/** @type {(value: number) => string} `05` */
+export const padTwoDigits = value => String(value).padStart(2, '0');
 
 /** The round trip through `Number` turns "-0.00000" into "0.00000". */
 const formatCoordinate = degrees =>

@@ -1,5 +1,5 @@
+import {padTwoDigits} from '@domain/stampText';
 import {i18n} from '@translations/index';
-import {padTwoDigits} from './text';
 
 /** @type {(value: number) => string} At most one decimal: `7.5`, or `7,5` in Spanish. */
 export const formatDecimal = value =>
