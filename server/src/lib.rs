@@ -1,6 +1,7 @@
 //! The Fieldseal server. Entry points build an [`AppState`] and pass it to [`server::serve`].
 
 pub mod auth;
+pub mod blocking;
 pub mod businesses;
 pub mod clock;
 pub mod config;
@@ -10,6 +11,7 @@ pub mod error;
 pub mod files;
 pub mod geo;
 pub mod http;
+pub mod images;
 pub mod jobs;
 pub mod mail;
 pub mod media;

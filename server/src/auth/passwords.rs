@@ -2,7 +2,6 @@
 
 use std::ops::RangeInclusive;
 
-use anyhow::Context;
 use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
@@ -10,6 +9,7 @@ use chrono::TimeDelta;
 use tokio::sync::Semaphore;
 
 use super::attempts::AttemptLimit;
+use crate::blocking::run_blocking;
 use crate::http::Caller;
 use crate::validation::Validator;
 use crate::{AppState, Error, Result};
@@ -90,14 +90,5 @@ pub async fn reauthenticate_caller(
 async fn run_hasher<T: Send + 'static>(
     operation: impl FnOnce(Argon2<'static>) -> anyhow::Result<T> + Send + 'static,
 ) -> Result<T> {
-    let permit = HASH_PERMITS
-        .acquire()
-        .await
-        .context("hash semaphore is closed")?;
-    // The closure owns the permit, because it keeps running when the request is cancelled.
-    let result = tokio::task::spawn_blocking(move || {
-        let _permit = permit;
-        operation(Argon2::default())
-    });
-    Ok(result.await??)
+    Ok(run_blocking(&HASH_PERMITS, || operation(Argon2::default())).await??)
 }

@@ -2,19 +2,20 @@
 
 use std::io::Cursor;
 
-use anyhow::Context;
 use axum::extract::State;
 use axum::extract::multipart::{Multipart, MultipartError, MultipartRejection};
 use axum::http::StatusCode;
 use bytes::Bytes;
-use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, ImageResult, Limits};
+use image::{ImageFormat, ImageResult};
 use tokio::sync::Semaphore;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::details::{Business, load_business};
+use crate::blocking::run_blocking;
 use crate::http::extract::create_incomplete_body_error;
 use crate::http::{Caller, Json, Owner};
+use crate::images::decode_image;
 use crate::storage::format_business_prefix;
 use crate::{AppState, Error, Result};
 
@@ -47,16 +48,9 @@ pub async fn upload_logo(
 ) -> Result<Json<Business>> {
     let multipart = multipart.map_err(|rejection| create_logo_error(rejection.body_text()))?;
     let upload = read_upload(multipart).await?;
-    let permit = DECODE_PERMITS
-        .acquire()
-        .await
-        .context("decode semaphore is closed")?;
-    let png = tokio::task::spawn_blocking(move || {
-        let _permit = permit;
-        normalize_logo(&upload.file)
-    })
-    .await?
-    .map_err(create_logo_error)?;
+    let png = run_blocking(&DECODE_PERMITS, move || normalize_logo(&upload.file))
+        .await?
+        .map_err(create_logo_error)?;
 
     let key = format!(
         "{}logos/{}.png",
@@ -87,19 +81,8 @@ async fn read_upload(mut multipart: Multipart) -> Result<LogoUpload> {
 }
 
 fn normalize_logo(bytes: &[u8]) -> ImageResult<Vec<u8>> {
-    let mut limits = Limits::default();
-    limits.max_image_width = Some(MAX_SOURCE_SIDE_PX);
-    limits.max_image_height = Some(MAX_SOURCE_SIDE_PX);
-    let mut reader = ImageReader::new(Cursor::new(bytes)).with_guessed_format()?;
-    reader.limits(limits);
-    let mut decoder = reader.into_decoder()?;
-    let orientation = decoder.orientation()?;
-    let mut logo = DynamicImage::from_decoder(decoder)?;
-    if logo.width().max(logo.height()) > MAX_STORED_SIDE_PX {
-        logo = logo.thumbnail(MAX_STORED_SIDE_PX, MAX_STORED_SIDE_PX);
-    }
-    logo.apply_orientation(orientation);
-
+    let format = image::guess_format(bytes)?;
+    let logo = decode_image(bytes, format, MAX_SOURCE_SIDE_PX, MAX_STORED_SIDE_PX)?;
     let mut png = Cursor::new(Vec::new());
     logo.into_rgba8().write_to(&mut png, ImageFormat::Png)?;
     Ok(png.into_inner())

@@ -22,7 +22,7 @@ pub use record::{
 };
 pub use signature::{is_signature_valid, sign_payload};
 pub use stamping::stamp_pending_videos;
-pub use thumbnail::{THUMBNAIL_SIZE_PX, decode_image, encode_jpeg};
+pub use thumbnail::THUMBNAIL_SIZE_PX;
 
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;

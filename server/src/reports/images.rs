@@ -8,7 +8,8 @@ use futures_util::{StreamExt, TryStreamExt, stream};
 use image::ImageFormat;
 use sha2::{Digest, Sha256};
 
-use crate::media::{MediaFile, MediaRecord, THUMBNAIL_SIZE_PX, decode_image, encode_jpeg};
+use crate::images::{decode_image, encode_jpeg};
+use crate::media::{MediaFile, MediaRecord, THUMBNAIL_SIZE_PX};
 use crate::{AppState, Result};
 
 /// typst holds every image decoded, 1.4 MB each at full size. More images share the same pixel total.
@@ -79,7 +80,7 @@ fn scale_side(side_px: u32, area_ratio: f64) -> u32 {
 }
 
 fn downscale_jpeg(jpeg: &[u8], side_px: u32) -> Option<Bytes> {
-    let image = decode_image(jpeg, ImageFormat::Jpeg, side_px).ok()?;
+    let image = decode_image(jpeg, ImageFormat::Jpeg, THUMBNAIL_SIZE_PX, side_px).ok()?;
     Some(encode_jpeg(&image, DOWNSCALED_QUALITY).ok()?.into())
 }
 

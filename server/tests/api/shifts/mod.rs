@@ -1,3 +1,4 @@
+mod closing;
 mod corrections;
 mod events;
 mod export;
