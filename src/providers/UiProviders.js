@@ -7,6 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {SheetUnderlay} from '@components/sheets/SheetLayers';
 import {WindowInsetsProvider} from '@components/sheets/WindowInsets';
 import {ThemeProvider} from '@theme/index';
 import {applyLanguage, i18n} from '@translations/index';
@@ -43,7 +44,7 @@ const UiProviders = ({initialMetrics = initialWindowMetrics, children}) => {
               <View style={styles.content}>
                 <WindowInsetsProvider>
                   <BottomSheetModalProvider>
-                    {children}
+                    <SheetUnderlay>{children}</SheetUnderlay>
                   </BottomSheetModalProvider>
                 </WindowInsetsProvider>
               </View>

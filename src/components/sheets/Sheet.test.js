@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import Text from '@components/base/Text';
 import SelectField from '@components/forms/SelectField';
@@ -31,6 +31,24 @@ test('hides the screen from screen readers while it is open', async () => {
   await screen.findByText('Filters');
 
   expect(screen.queryByText('Jobs')).toBeNull();
+});
+
+test('hides the screen from TalkBack while it is open', async () => {
+  await renderComponent(
+    <>
+      <Text>Jobs</Text>
+      <Sheet isOpen title="Filters" onClose={jest.fn()} />
+    </>,
+  );
+  await screen.findByText('Filters');
+
+  const hiddenView = screen.UNSAFE_getAllByProps({
+    importantForAccessibility: 'no-hide-descendants',
+  })[0];
+
+  expect(
+    within(hiddenView).getByText('Jobs', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
 });
 
 test('returns to the lower sheet after a nested one closes', async () => {

@@ -17,6 +17,29 @@ const subscribeToSheets = listener => {
   return () => listeners.delete(listener);
 };
 
+/** TalkBack ignores `aria-modal`, so each covered layer hides itself. */
+const getAndroidVisibility = isTopmost =>
+  isTopmost ? 'auto' : 'no-hide-descendants';
+
+/** Holds the screens, which every sheet covers. */
+export const SheetUnderlay = ({children}) => {
+  const styles = useStyles();
+  const isTopmost = useSyncExternalStore(
+    subscribeToSheets,
+    () => mountedSheetIds.length === 0,
+  );
+
+  return (
+    <View
+      // A flattened view would be created on opening, which reparents every screen.
+      collapsable={false}
+      importantForAccessibility={getAndroidVisibility(isTopmost)}
+      style={styles.underlay}>
+      {children}
+    </View>
+  );
+};
+
 /** Hides everything below the topmost sheet from screen readers. */
 export const SheetContainer = ({children}) => {
   const styles = useStyles();
@@ -32,7 +55,11 @@ export const SheetContainer = ({children}) => {
   }, [id]);
 
   return (
-    <View aria-modal={isTopmost} style={styles.container}>
+    <View
+      collapsable={false}
+      aria-modal={isTopmost}
+      importantForAccessibility={getAndroidVisibility(isTopmost)}
+      style={styles.container}>
       {children}
     </View>
   );
@@ -82,6 +109,7 @@ const useStyles = createStyles(({colors, radii, shadow, spacing}) => ({
     left: 0,
     pointerEvents: 'box-none',
   },
+  underlay: {flex: 1},
   backdrop: {flex: 1, backgroundColor: colors.scrim},
   background: {
     ...shadow,
