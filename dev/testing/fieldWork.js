@@ -44,7 +44,7 @@ export const launchStaffPhone = async state => {
   const environment = createTestEnvironment(state);
   const {services} = environment;
   const getUserRuntime = () => phone.runtime.sessionManager.getUserRuntime();
-  const settle = async promise => {
+  const awaitAndFlush = async promise => {
     const result = await promise;
     await advanceTime();
     return result;
@@ -52,14 +52,14 @@ export const launchStaffPhone = async state => {
 
   const phone = {
     ...environment,
-    runtime: await settle(launchRuntime(environment, 'staff')),
+    runtime: await awaitAndFlush(launchRuntime(environment, 'staff')),
     getQueue: () => getUserRuntime().queue,
     listEntries: status =>
       getUserRuntime()
         .queue.getEntries()
         .filter(entry => entry.status === status),
     enqueue: (type, payload) =>
-      settle(getUserRuntime().queue.enqueue({type, payload})),
+      awaitAndFlush(getUserRuntime().queue.enqueue({type, payload})),
     enqueueJobAction: (type, job, fields) =>
       phone.enqueue(type, {
         jobId: job.id,
@@ -72,14 +72,14 @@ export const launchStaffPhone = async state => {
       return shift;
     },
     capture: (job, metadata) =>
-      settle(
+      awaitAndFlush(
         getUserRuntime().saveCapture(buildCapture(services, job, metadata)),
       ),
     setConnected: isConnected =>
-      settle(services.connectivity.setConnected(isConnected)),
+      awaitAndFlush(services.connectivity.setConnected(isConnected)),
     relaunch: async () => {
       await phone.runtime.stop();
-      phone.runtime = await settle(launchRuntime(environment));
+      phone.runtime = await awaitAndFlush(launchRuntime(environment));
     },
   };
   return phone;

@@ -1,5 +1,6 @@
 import {shiftsApi} from '@api/shifts';
 import {buildJob, buildShift} from '../../dev/testing/builders';
+import {advanceTime} from '../../dev/testing/fieldWork';
 import {
   createTestEnvironment,
   launchRuntime,
@@ -13,8 +14,6 @@ const buildPosition = (time, lat) => ({
   at: `2027-01-12T${time}:00Z`,
 });
 const SHIFT = buildShift({position: buildPosition('10:02', 44)});
-
-const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
 
 /** An owner with the live map loaded and the socket ready. */
 const launchOwner = async () => {

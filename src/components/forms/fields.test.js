@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Formik} from 'formik';
 import {useState} from 'react';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderComponent} from '../../../dev/testing/renderComponent';
 import CodeField from './CodeField';
 import DateTimeField from './DateTimeField';
@@ -24,9 +25,6 @@ const CustomerField = () => {
     />
   );
 };
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 
 test('SelectField closes its sheet and shows the selected option', async () => {
   await renderComponent(<CustomerField />);

@@ -44,7 +44,6 @@ const LiveMapScreen = ({navigation}) => {
   const now = useNow(10_000);
   const query = useGetLiveMapQuery(undefined, {
     pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
   });
   const listSheetRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);

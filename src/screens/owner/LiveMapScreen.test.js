@@ -5,6 +5,7 @@ import {
   OWNER,
   STAFF_MEMBER,
 } from '../../../dev/testing/builders';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {createTestEnvironment} from '../../../dev/testing/testRuntime';
 import LiveMapScreen from './LiveMapScreen';
@@ -23,9 +24,6 @@ const buildLocatedShift = ageMinutes =>
 
 const renderMap = (state, serviceOverrides) =>
   renderScreen(LiveMapScreen, createTestEnvironment(state, serviceOverrides));
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 
 test('says when nobody is on shift', async () => {
   await renderMap();

@@ -21,7 +21,7 @@ const PlanOverview = ({plan}) => {
   const [restorePlan] = useRestorePlanMutation();
   const date = plan.expiresAt && formatDate(plan.expiresAt);
 
-  const [restore, isRestoring] = useToastedRequest(async () => {
+  const [handleRestore, isRestoring] = useToastedRequest(async () => {
     const {tier} = await restorePlan().unwrap();
     return t('purchase.restored', {tier: t(`tiers.${tier}`)});
   });
@@ -61,7 +61,7 @@ const PlanOverview = ({plan}) => {
         icon="refresh"
         label={t('purchase.restore')}
         isBusy={isRestoring}
-        onPress={restore}
+        onPress={handleRestore}
       />
     </>
   );

@@ -1,4 +1,5 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../dev/testing/interactions';
 import {buildReviewEntry} from '../../../dev/testing/proofBuilders';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {createTestEnvironment} from '../../../dev/testing/testRuntime';
@@ -21,9 +22,6 @@ const SHIFT = buildReviewEntry({
 
 const renderEntry = entry =>
   renderScreen(ReviewScreen, {state: {reviews: [entry]}});
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 test.each([
   ['Off-site', 'Taken 500 m from the job site.', FLAGGED],

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {buildJob, buildMedia} from '../../../dev/testing/builders';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {createTestEnvironment} from '../../../dev/testing/testRuntime';
 import MediaItemScreen from './MediaItemScreen';
@@ -28,9 +29,6 @@ const renderItems = async (items, {role, mediaId, arrangeServer} = {}) => {
   });
   return {...result, job, media};
 };
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 
 test('shows the stamp data and the integrity result', async () => {
   await renderItems([{}]);

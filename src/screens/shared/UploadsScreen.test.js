@@ -14,9 +14,9 @@ const renderUploads = async shifts => {
     state: {jobs: [job], shifts},
   });
   const {queue, saveCapture} = result.runtime.sessionManager.getUserRuntime();
-  const capture = () =>
+  const capturePhoto = () =>
     act(() => saveCapture(buildCapture(result.services, job)));
-  return {...result, queue, capture};
+  return {...result, queue, capturePhoto};
 };
 
 const renderFailedUpload = async status => {
@@ -34,19 +34,19 @@ test('says that everything is sent', async () => {
 });
 
 test('lists a capture that waits for a connection', async () => {
-  const {services, capture} = await renderUploads();
+  const {services, capturePhoto} = await renderUploads();
   act(() => services.connectivity.setConnected(false));
 
-  await capture();
+  await capturePhoto();
 
   expect(screen.getByText('Before photo')).toBeOnTheScreen();
   expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
 });
 
 test('shows the progress of an upload', async () => {
-  const {server, capture} = await renderUploads();
+  const {server, capturePhoto} = await renderUploads();
   server.pauseRoute('POST /media');
-  await capture();
+  await capturePhoto();
 
   await act(async () =>
     server.listRequests('POST /media')[0].onUploadProgress({progress: 0.42}),

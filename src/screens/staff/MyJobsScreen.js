@@ -79,7 +79,7 @@ const MyJobsScreen = ({navigation}) => {
 
   const isOffline = isNetworkError(error);
   const hasVisibleError = Boolean(error) && !(jobs && isOffline);
-  const refresh = () => Promise.all([refetch(), shiftQuery.refetch()]);
+  const refetchQueries = () => Promise.all([refetch(), shiftQuery.refetch()]);
 
   const renderRow = ({item: row}) => {
     if (row.type === 'heading') {
@@ -114,7 +114,7 @@ const MyJobsScreen = ({navigation}) => {
         isLoading={isLoading}
         error={hasVisibleError ? getErrorMessage(error) : undefined}
         isOffline={isOffline}
-        onRefresh={refresh}
+        onRefresh={refetchQueries}
         header={<ShiftCard now={now} isLoading={shiftQuery.isLoading} />}
         emptyState={
           <EmptyState
@@ -123,7 +123,7 @@ const MyJobsScreen = ({navigation}) => {
             message={t('myJobs.emptyMessage')}
             actionLabel={t('myJobs.refresh')}
             actionIcon="refresh"
-            onAction={refresh}
+            onAction={refetchQueries}
           />
         }
       />

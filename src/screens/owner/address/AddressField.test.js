@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
+import {pressButton} from '../../../../dev/testing/interactions';
 import {renderScreen} from '../../../../dev/testing/renderScreen';
 import AddressField from './AddressField';
 
@@ -23,11 +24,6 @@ const renderField = async (initialValue = EMPTY_SITE) => {
 
 const typeAddress = text =>
   fireEvent.changeText(screen.getByLabelText('Site'), text);
-
-const pressButton = async name => {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-};
 
 test('takes the address and pin of a suggestion', async () => {
   const {getValue} = await renderField();

@@ -68,7 +68,7 @@ const TierCard = ({offer: {tier, limits}, plan}) => {
   const isRenewal = tier === plan.subscribedTier && Boolean(plan.expiresAt);
   const isUpgrade = limits.seatLimit > plan.limits.seatLimit;
 
-  const [purchase, isPurchasing] = useToastedRequest(async () => {
+  const [handlePurchase, isPurchasing] = useToastedRequest(async () => {
     const {status} = await purchaseTier(tier).unwrap();
     return t(status === 'granted' ? 'purchase.granted' : 'purchase.sent', {
       tier: name,
@@ -132,7 +132,7 @@ const TierCard = ({offer: {tier, limits}, plan}) => {
             tier: name,
           })}
           isBusy={isPurchasing}
-          onPress={purchase}
+          onPress={handlePurchase}
           style={styles.action}
         />
       )}

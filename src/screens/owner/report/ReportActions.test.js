@@ -1,5 +1,6 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildJob, buildMedia} from '../../../../dev/testing/builders';
+import {pressButton} from '../../../../dev/testing/interactions';
 import {buildReport} from '../../../../dev/testing/proofBuilders';
 import {renderScreen} from '../../../../dev/testing/renderScreen';
 import ReportActions from './ReportActions';
@@ -11,9 +12,6 @@ const renderActions = ({status = 'completed', media = [], report} = {}) => {
     state: {jobs: [job], reports},
   });
 };
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 /** Resolves to the content of the file in the share sheet. */
 const shareReport = async ({services}) => {

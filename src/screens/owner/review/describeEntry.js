@@ -12,13 +12,13 @@ import {formatDistance} from '@utils/formatQuantity';
  * @property {[string, object]} route The arguments of `navigation.navigate`.
  */
 
-const translate = (key, values) => i18n.t(`proof:review.${key}`, values);
+const translateKey = (key, values) => i18n.t(`proof:review.${key}`, values);
 
 const buildFlagBadge = label => ({label, tone: 'flag', icon: 'flag-outline'});
 
 const describeMedia = entry => ({
   title: entry.jobTitle,
-  openLabel: translate(`open.${entry.mediaKind}`),
+  openLabel: translateKey(`open.${entry.mediaKind}`),
   route: ['MediaItem', {jobId: entry.jobId, mediaId: entry.mediaId}],
 });
 
@@ -26,10 +26,10 @@ const DESCRIBERS = {
   flagged_media: entry => ({
     ...describeMedia(entry),
     badges: entry.reviewFlags.map(flag =>
-      buildFlagBadge(translate(`flags.${flag}.label`)),
+      buildFlagBadge(translateKey(`flags.${flag}.label`)),
     ),
     explanations: entry.reviewFlags.map(flag =>
-      translate(`flags.${flag}.explanation`, {
+      translateKey(`flags.${flag}.explanation`, {
         distance: formatDistance(entry.distanceM),
         name: getFirstName(entry.staffName),
       }),
@@ -45,37 +45,38 @@ const DESCRIBERS = {
         icon: 'shield-alert-outline',
       },
     ],
-    explanations: [translate('integrityFailure')],
+    explanations: [translateKey('integrityFailure')],
   }),
 
   job_blocker: entry => ({
     title: entry.jobTitle,
     badges: [
       {
-        label: translate('blocker.label'),
+        label: translateKey('blocker.label'),
         tone: 'progress',
         icon: 'hand-back-right-outline',
       },
     ],
     explanations: [
-      translate(`blocker.${entry.blockerReason}`, {
+      translateKey(`blocker.${entry.blockerReason}`, {
         name: getFirstName(entry.staffName),
       }),
-      entry.blockerNote && translate('blocker.note', {note: entry.blockerNote}),
+      entry.blockerNote &&
+        translateKey('blocker.note', {note: entry.blockerNote}),
     ].filter(Boolean),
-    openLabel: translate('open.job'),
+    openLabel: translateKey('open.job'),
     route: ['JobDetail', {jobId: entry.jobId}],
   }),
 
   auto_closed_shift: entry => ({
-    title: translate('shift.title', {
+    title: translateKey('shift.title', {
       time: formatDateTime(entry.shiftStartedAt),
     }),
-    badges: [buildFlagBadge(translate('shift.label'))],
+    badges: [buildFlagBadge(translateKey('shift.label'))],
     explanations: [
-      translate('shift.explanation', {name: getFirstName(entry.staffName)}),
+      translateKey('shift.explanation', {name: getFirstName(entry.staffName)}),
     ],
-    openLabel: translate('open.shift'),
+    openLabel: translateKey('open.shift'),
     route: ['ShiftDetail', {shiftId: entry.shiftId}],
   }),
 };

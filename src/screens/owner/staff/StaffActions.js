@@ -40,7 +40,7 @@ const StaffActions = ({member, isOpen, onClose}) => {
     toast.showSuccess(t('deactivation.done', {name}));
   };
 
-  const [reactivate] = useToastedRequest(async () => {
+  const [handleReactivate] = useToastedRequest(async () => {
     const {error} = await reactivateMember(member.id);
     if (error?.code === 'seat_limit_reached') {
       setOpenSheet('upgrade');
@@ -77,7 +77,7 @@ const StaffActions = ({member, isOpen, onClose}) => {
         icon: 'account-check-outline',
         label: t('reactivation.action'),
         description: t('reactivation.hint'),
-        onPress: reactivate,
+        onPress: handleReactivate,
       },
   ].filter(Boolean);
 

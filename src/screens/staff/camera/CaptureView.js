@@ -37,10 +37,8 @@ const CaptureView = ({job, phase, onCameraError, onLocationError}) => {
   const runMedia = useRunMedia(job);
   const {fix, isFixUsable, previewText, freezeStamp} =
     useStamp(onLocationError);
-  const {cameraRef, isBusy, recording, capture, stopRecording} = useCapture(
-    job,
-    phase,
-  );
+  const {cameraRef, isBusy, recording, captureMedia, stopRecording} =
+    useCapture(job, phase);
   const [capabilities, setCapabilities] = useState(null);
   const [kind, setKind] = useState('photo');
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -67,7 +65,7 @@ const CaptureView = ({job, phase, onCameraError, onLocationError}) => {
     if (recording) {
       stopRecording();
     } else if (stamp) {
-      capture(kind, stamp);
+      captureMedia(kind, stamp);
     }
   };
 

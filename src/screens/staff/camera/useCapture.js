@@ -46,7 +46,7 @@ export const useCapture = (job, phase) => {
     }
   };
 
-  const capture = async (kind, stamp) => {
+  const captureMedia = async (kind, stamp) => {
     if (isCapturing.current) {
       return;
     }
@@ -86,5 +86,5 @@ export const useCapture = (job, phase) => {
     }
   }, [exitAction, isBusy, navigation]);
 
-  return {cameraRef, isBusy, recording, capture, stopRecording};
+  return {cameraRef, isBusy, recording, captureMedia, stopRecording};
 };
