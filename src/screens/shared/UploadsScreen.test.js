@@ -22,7 +22,7 @@ const renderUploads = async shifts => {
 const renderFailedUpload = async status => {
   const result = await renderUploads();
   result.server.failRoute('POST /media', status, 'payload_too_large');
-  await result.capture();
+  await result.capturePhoto();
   result.server.restoreRoute('POST /media');
   return result;
 };
