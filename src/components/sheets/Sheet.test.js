@@ -1,5 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
+import {BackHandler, Keyboard, Platform} from 'react-native';
 import Text from '@components/base/Text';
 import SelectField from '@components/forms/SelectField';
 import {renderComponent} from '../../../dev/testing/renderComponent';
@@ -18,6 +18,19 @@ test('closes on the Android back button', async () => {
 
   expect(isHandled).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('hides an open keyboard when the backdrop is pressed', async () => {
+  await renderComponent(<Sheet isOpen title="Invite" onClose={jest.fn()} />);
+  const backdrop = await screen.findByTestId('sheet-backdrop', {
+    includeHiddenElements: true,
+  });
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  fireEvent.press(backdrop);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('hides the screen from screen readers while it is open', async () => {

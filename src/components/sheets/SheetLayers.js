@@ -1,6 +1,6 @@
 import {useBottomSheet} from '@gorhom/bottom-sheet';
 import {useEffect, useId, useSyncExternalStore} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {createStyles} from '@theme/index';
 
@@ -79,7 +79,9 @@ export const SheetBackdrop = ({animatedIndex}) => {
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fade]}>
       <Pressable
         tabIndex={-1}
-        onPress={() => close()}
+        testID="sheet-backdrop"
+        // A press that is meant to hide the keyboard must not discard the typed text.
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : close())}
         style={styles.backdrop}
       />
     </Animated.View>
