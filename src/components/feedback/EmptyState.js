@@ -1,8 +1,11 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Text from '@components/base/Text';
 import Button from '@components/buttons/Button';
 import Illustration from '@components/illustrations/Illustration';
 import {createStyles} from '@theme/index';
+
+/** Below this height, the full-size illustration pushes the action off the screen. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 /**
  * @param {object} props
@@ -26,10 +29,12 @@ const EmptyState = ({
   children,
 }) => {
   const styles = useStyles();
+  const isSmall =
+    useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
 
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
-      <Illustration name={illustration} width={isCompact ? 120 : 200} />
+    <View style={[styles.container, isSmall && styles.compact]}>
+      <Illustration name={illustration} width={isSmall ? 120 : 200} />
       <Text
         role="heading"
         variant="heading"

@@ -33,7 +33,7 @@ const ScreenHeader = ({title, subtitle, variant = 'stack', children}) => {
           <Text
             role="heading"
             variant={isTab ? 'title' : 'heading'}
-            numberOfLines={1}>
+            numberOfLines={isTab ? 2 : 1}>
             {title}
           </Text>
         )}

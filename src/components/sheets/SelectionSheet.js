@@ -37,6 +37,7 @@ const SelectionList = ({
   error,
   onRetry,
   emptyMessage,
+  emptyHint,
   action,
 }) => {
   const {t} = useTranslation();
@@ -75,7 +76,7 @@ const SelectionList = ({
       <EmptyState
         illustration="search"
         title={(!query && emptyMessage) || t('states.noMatches')}
-        message={query && t('states.noMatchesHint')}
+        message={query ? t('states.noMatchesHint') : emptyHint}
       />
     );
   };
@@ -128,6 +129,7 @@ const SelectionList = ({
  *   error?: string,
  *   onRetry?: () => void,
  *   emptyMessage?: string,
+ *   emptyHint?: string,
  *   action?: {label: string, icon?: string, onPress: (query: string) => void},
  * }} props
  */

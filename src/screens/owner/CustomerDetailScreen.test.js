@@ -74,3 +74,17 @@ test('offers New job again once an archived customer is restored', async () => {
     await screen.findByRole('button', {name: 'New job'}),
   ).toBeOnTheScreen();
 });
+
+test('opens the editor for a customer without contact details', async () => {
+  const {getCurrentRoute} = await renderCustomer({
+    phone: null,
+    email: null,
+    address: null,
+    lat: null,
+    lon: null,
+  });
+
+  await pressButton('Add contact details');
+
+  expect(getCurrentRoute().name).toBe('CustomerEditor');
+});

@@ -262,3 +262,13 @@ describe('a job that has left the agenda', () => {
     expect(await screen.findByRole('button', {name: 'Retry'})).toBeEnabled();
   });
 });
+
+test('leaves a closed job with Done', async () => {
+  const {getCurrentRoute} = await renderJobRun(
+    buildJob({status: 'cancelled', cancelledAt: new Date().toISOString()}),
+  );
+
+  await pressButton('Done');
+
+  expect(getCurrentRoute().name).toBe('Previous');
+});

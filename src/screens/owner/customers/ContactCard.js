@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import Button from '@components/buttons/Button';
 import IconButton from '@components/buttons/IconButton';
 import Card from '@components/layout/Card';
 import ListRow from '@components/lists/ListRow';
@@ -6,8 +8,9 @@ import {useOpenUrl} from '@hooks/useOpenUrl';
 import {formatPhone} from '@utils/formatPerson';
 
 /** @param {{customer: import('@api/schema').Customer}} props */
-const ContactCard = ({customer: {phone, email, address}}) => {
+const ContactCard = ({customer: {id, phone, email, address}}) => {
   const {t} = useTranslation('customers');
+  const navigation = useNavigation();
   const openUrl = useOpenUrl();
   // A queued number is still as the owner typed it.
   const phoneDigits = phone?.replace(/[^\d+]/g, '');
@@ -57,7 +60,14 @@ const ContactCard = ({customer: {phone, email, address}}) => {
       )}
       {address && <ListRow label={t('fields.address')} description={address} />}
     </Card>
-  ) : null;
+  ) : (
+    <Button
+      variant="tonal"
+      icon="plus"
+      label={t('detail.addContact')}
+      onPress={() => navigation.navigate('CustomerEditor', {customerId: id})}
+    />
+  );
 };
 
 export default ContactCard;

@@ -13,7 +13,7 @@ export const useStaffOptions = () => {
     hasAvatar: true,
     description: [
       shiftStartedAt && t('staff.onShift'),
-      t('staff.openJobs', {count: openJobCount}),
+      t('staff:member.openJobs', {count: openJobCount}),
     ]
       .filter(Boolean)
       .join(' · '),
@@ -25,5 +25,6 @@ export const useStaffOptions = () => {
     error: error && getErrorMessage(error),
     onRetry: refetch,
     emptyMessage: t('staff.none'),
+    emptyHint: t('staff.noneHint'),
   };
 };

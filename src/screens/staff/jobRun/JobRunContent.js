@@ -121,6 +121,16 @@ const JobRunContent = ({job, onRefresh}) => {
           />
         </Footer>
       )}
+      {!isOpen && (
+        <Footer>
+          <Button
+            variant="outline"
+            label={t('common:actions.done')}
+            onPress={navigation.goBack}
+          />
+        </Footer>
+      )}
+
       <ActionSheet
         {...getSheetProps('actions')}
         title={job.title}
