@@ -1,5 +1,7 @@
+const {format} = require('date-fns/format');
 const {findAddress} = require('../dev/demo/town');
 const {test, expect} = require('./support/fixtures');
+const {chooseOption, pressSheetButton} = require('./support/sheets');
 
 const findButton = (page, name) => page.getByRole('button', {name});
 
@@ -7,14 +9,6 @@ const findText = (page, text) =>
   page.getByText(text, {exact: true}).filter({visible: true});
 
 const findField = (page, name) => page.getByRole('textbox', {name});
-
-const pressSheetButton = (page, title, name) =>
-  page.getByRole('dialog', {name: title}).getByRole('button', {name}).click();
-
-const chooseOption = async (page, label, name) => {
-  await page.getByRole('button', {name: new RegExp(`^${label}`)}).click();
-  await pressSheetButton(page, label, name);
-};
 
 const chooseAction = async (page, title, name) => {
   await findButton(page, 'More actions').click();
@@ -192,11 +186,13 @@ test('keeps a job created offline across a restart and sends it on reconnection'
   await findField(page, 'Title').fill('Oven clean');
   await chooseOption(page, 'Customer', 'Hannah Reyes');
   await findButton(page, 'Scheduled start').click();
-  await page.getByTestId('date-time-picker').fill('2026-01-12T09:30');
+  await page
+    .getByTestId('date-time-picker')
+    .fill(`${format(new Date(), 'yyyy-MM-dd')}T09:30`);
   await findButton(page, 'Done').click();
   await findButton(page, 'Save job').click();
   await expect(findText(page, 'Pending')).toBeVisible();
-  await page.reload();
+  await device.restartApp();
   await expect(findButton(page, /Oven clean.*Pending/)).toBeVisible();
   expect(await listJobs(api, staff)).toEqual([]);
 

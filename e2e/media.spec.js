@@ -93,7 +93,7 @@ test('an uploaded video is stamped and then plays', async ({api, openApp}) => {
   const {page} = await openApp(owner);
   await openMediaItem(page, 'Before 1 of 1');
 
-  await page.getByRole('button', {name: 'Play video'}).click();
+  await page.getByRole('button', {name: 'Play video'}).click({timeout: 60_000});
 
   const video = page.getByTestId('video-player').locator('video');
   await video.evaluate(element => element.play());

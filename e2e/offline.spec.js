@@ -17,11 +17,6 @@ const completeJob = async page => {
   await expect(getVisibleText(page, 'Pending')).toBeVisible();
 };
 
-const restartApp = async (page, device) => {
-  await device.setActive(false);
-  await page.reload();
-};
-
 test('acceptance 6: an offline photo is pending, then uploads', async ({
   api,
   openApp,
@@ -60,7 +55,7 @@ test('a day that starts and ends offline syncs with its original times', async (
   const convertToHour = time => (Date.parse(time) - dayStartMs) / HOUR_MS;
   await device.setConnected(false);
   await setHour(0);
-  await restartApp(page, device);
+  await device.restartApp();
 
   await page.getByRole('switch', {name: 'Shift'}).click();
   await getButton(page, 'Agree and start shift').click();
@@ -71,13 +66,13 @@ test('a day that starts and ends offline syncs with its original times', async (
   await expect(getButton(page, 'Capture before')).toBeVisible();
   await setHour(3);
   await completeJob(page);
-  await restartApp(page, device);
+  await device.restartApp();
   await setHour(7);
   await page.getByRole('switch', {name: 'Shift'}).click();
   await getButton(page, 'End shift').click();
   await expect(getButton(page, '6 waiting')).toBeVisible();
   await page.clock.setSystemTime(new Date());
-  await restartApp(page, device);
+  await device.restartApp();
   await device.setConnected(true);
 
   await expect(getButton(page, 'All sent')).toBeVisible();

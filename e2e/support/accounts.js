@@ -1,4 +1,10 @@
+const {randomUUID} = require('node:crypto');
 const {expect} = require('./fixtures');
+
+const CODE_PATTERN = /^[A-Z\d]{4}-[A-Z\d]{4}/m;
+const PASSWORD = 'a long enough password';
+
+const createEmail = () => `${randomUUID().slice(0, 8)}@fieldseal.example`;
 
 const pressButton = (scope, name) =>
   scope.getByRole('button', {name, exact: true}).click();
@@ -19,6 +25,26 @@ const expectText = (scope, text) =>
 const signIn = async (page, {email, password}) => {
   await fillFields(page, {'E-mail': email, Password: password});
   await pressButton(page, 'Sign in');
+};
+
+const signUp = async (page, {name, businessName, email}) => {
+  await page.getByRole('button', {name: 'Sign up your business'}).click();
+  await fillFields(page, {
+    'Your name': name,
+    'Business name': businessName,
+    'E-mail': email,
+    Password: PASSWORD,
+  });
+  await pressButton(page, 'Create account');
+};
+
+const redeemInvite = async (page, {code, email, name, businessName}) => {
+  await page.getByRole('button', {name: 'Join with an invite code'}).click();
+  await fillFields(page, {'Invite code': code, 'E-mail': email});
+  await pressButton(page, 'Continue');
+  await expectText(page, `Join ${businessName}`);
+  await fillFields(page, {'Your name': name, Password: PASSWORD});
+  await pressButton(page, 'Join team');
 };
 
 const openTab = (page, name) => page.getByRole('tab', {name}).click();
@@ -51,6 +77,9 @@ const createFullTeam = async api => {
 };
 
 module.exports = {
+  CODE_PATTERN,
+  PASSWORD,
+  createEmail,
   createFullTeam,
   expectText,
   fillFields,
@@ -58,5 +87,7 @@ module.exports = {
   openSettings,
   openTab,
   pressButton,
+  redeemInvite,
   signIn,
+  signUp,
 };

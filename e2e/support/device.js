@@ -36,6 +36,11 @@ const createDevice = (page, allowHttpStatus) => {
     setConnected: isConnected => device.updateSettings({isConnected}),
     setPosition: ({lat, lon}) => device.updateSettings({lat, lon}),
     setActive: isActive => callControl('setActive', isActive),
+    /** Goes through the background, where the app saves its state without the usual delay. */
+    restartApp: async () => {
+      await device.setActive(false);
+      await page.reload();
+    },
     /** @param {{name: string, type: string, bytes: Uint8Array}} image */
     setPickedImage: image =>
       callControl('setPickedImage', {

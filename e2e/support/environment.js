@@ -6,7 +6,16 @@ const {userInfo} = require('node:os');
 
 const {env} = process;
 
-env.TZ = 'America/Los_Angeles';
+/** The zone in which it is 12:00 to 12:59 now. `Etc/GMT+8` is UTC-08:00. */
+const getMiddayTimeZone = () => {
+  const hourCount = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hourCount < 0 ? '' : '+'}${hourCount}`;
+};
+
+// Keeps a run away from midnight, where "Today" changes, and from daylight
+// saving changes. Workers inherit the zone that the runner chose.
+env.FIELDSEAL_E2E_TIME_ZONE ??= getMiddayTimeZone();
+env.TZ = env.FIELDSEAL_E2E_TIME_ZONE;
 env.FIELDSEAL_API_PORT ??= '3100';
 env.FIELDSEAL_PREVIEW_PORT ??= '5273';
 env.FIELDSEAL_DEV_DIRECTORY = `.dev/e2e-${env.FIELDSEAL_API_PORT}`;

@@ -51,15 +51,20 @@ const test = baseTest.extend({
 
   /**
    * `openApp(account, options)` opens the app on a new phone, signed in unless
-   * `account` is omitted, and resolves to `{page, device}`. Any console error
-   * fails the test.
+   * `account` is omitted, and resolves to `{page, device}`. The phone's clock
+   * starts at `options.time`, if given. Any console error fails the test.
    */
   openApp: async ({browser, api, allowedStatuses, allowHttpStatus}, use) => {
     const contexts = [];
     const errors = [];
 
     await use(async (account, options = {}) => {
-      const {settings = {}, pausedRoutes = [], failedRoutes = []} = options;
+      const {
+        settings = {},
+        pausedRoutes = [],
+        failedRoutes = [],
+        time,
+      } = options;
       const session =
         account && !account.accessToken ? await api.signIn(account) : account;
       const tokens = session
@@ -69,6 +74,9 @@ const test = baseTest.extend({
         storageState: createStorageState({tokens, settings}),
       });
       contexts.push(context);
+      if (time) {
+        await context.clock.setSystemTime(time);
+      }
 
       const page = await context.newPage();
       page.on('pageerror', error => errors.push(error.stack ?? String(error)));

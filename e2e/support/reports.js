@@ -23,13 +23,18 @@ const arrangeCompletedJob = async (api, {customerEmail, ...fields} = {}) => {
 const createReport = (api, {owner, job}) =>
   api.request(owner, 'POST /reports', {jobId: job.id});
 
-/** From the Jobs screen. Resolves to the image of the first page. */
-const generateInApp = async (page, jobTitle = 'Move-out deep clean') => {
-  await page.getByText(jobTitle).first().click();
+/** From Job detail. Resolves to the image of the first page. */
+const generatePdf = async page => {
   await pressButton(page, 'Generate PDF');
   const firstPage = page.getByAltText('PDF page 1', {exact: true});
   await expect(firstPage).toBeVisible({timeout: 60_000});
   return firstPage;
+};
+
+/** `generatePdf`, from the Jobs screen. */
+const generateInApp = async (page, jobTitle = 'Move-out deep clean') => {
+  await page.getByText(jobTitle).first().click();
+  return generatePdf(page);
 };
 
 /** @returns {Promise<string[]>} Each page's text, with white space collapsed. */
@@ -68,5 +73,6 @@ module.exports = {
   createReport,
   decodeQrCode,
   generateInApp,
+  generatePdf,
   readPdfPages,
 };
