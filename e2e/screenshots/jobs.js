@@ -100,6 +100,28 @@ captureDemo('editor-new-customer', 'Add customer', async page => {
   await pressButton(page, 'New customer');
 });
 
+const typeCustomerAddress = async (page, text) => {
+  await openTab(page, 'Customers');
+  await pressButton(page, 'New customer');
+  await page.getByRole('textbox', {name: 'Address'}).fill(text);
+  await scrollToText(page, 'Address');
+};
+
+captureDemo('address-suggestions', 'Addresses:', async page => {
+  await typeCustomerAddress(page, 'mill');
+  await waitForText(page, 'Addresses:');
+  await scrollToText(page, 'Address');
+});
+
+captureDemo('address-no-match', 'No match', page =>
+  typeCustomerAddress(page, 'Zzyzx Xylophone Wharf'),
+);
+
+captureDemo('address-coordinates', 'Set pin', async page => {
+  await typeCustomerAddress(page, 'Zzyzx Xylophone Wharf');
+  await pressButton(page, 'Coordinates');
+});
+
 captureDemo('customers', 'Last visit', page => openTab(page, 'Customers'));
 
 captureDemo('customer', 'Job history', openCustomer);
@@ -129,6 +151,40 @@ captureState('jobs-error', async ({api, openApp, allowHttpStatus}) => {
   });
   await waitForText(page, "Couldn't load this");
 });
+
+/** Captures the screen that `navigate` opens while `route` is pending, and after it has failed. */
+const captureRequestStates = (name, route, navigate) => {
+  const openScreen = async ({api, openApp}, options) => {
+    const owner = await api.createBusiness();
+    await api.createJob(owner);
+    const {page} = await openApp(owner, options);
+    await navigate(page);
+    return page;
+  };
+
+  captureState(`${name}-loading`, async fixtures => {
+    const page = await openScreen(fixtures, {pausedRoutes: [route]});
+    await expect(page.getByRole('progressbar').last()).toBeVisible();
+  });
+
+  captureState(`${name}-error`, async fixtures => {
+    fixtures.allowHttpStatus(500);
+    const page = await openScreen(fixtures, {failedRoutes: [route]});
+    await waitForText(page, "Couldn't load this");
+  });
+};
+
+captureRequestStates('job', 'GET /jobs/{id}', page =>
+  pressButton(page, 'Move-out deep clean'),
+);
+
+captureRequestStates('customers', 'GET /customers', page =>
+  openTab(page, 'Customers'),
+);
+
+captureRequestStates('review', 'GET /reviews', page =>
+  pressButton(page, /^To review/),
+);
 
 captureState('jobs-pending', async ({api, openApp}) => {
   const owner = await api.createBusiness();

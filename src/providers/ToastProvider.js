@@ -38,7 +38,7 @@ const ToastProvider = ({children}) => {
   return (
     <ToastContext value={actions}>
       {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      {toast && <Toast {...toast} />}
     </ToastContext>
   );
 };

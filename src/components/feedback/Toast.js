@@ -1,4 +1,4 @@
-import {Pressable} from 'react-native';
+import {View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon from '@components/base/Icon';
@@ -14,9 +14,9 @@ const APPEARANCES = {
 /**
  * Shown at the top, where neither the keyboard nor a pinned footer covers it.
  *
- * @param {{kind: keyof typeof APPEARANCES, message: string, onDismiss: () => void}} props
+ * @param {{kind: keyof typeof APPEARANCES, message: string}} props
  */
-const Toast = ({kind, message, onDismiss}) => {
+const Toast = ({kind, message}) => {
   const styles = useStyles();
   const {tones} = useTheme();
   const insets = useSafeAreaInsets();
@@ -26,28 +26,26 @@ const Toast = ({kind, message, onDismiss}) => {
     <Animated.View
       entering={FadeInUp.duration(180)}
       style={[styles.container, {top: insets.top}]}>
-      <Pressable role="alert" onPress={onDismiss} style={styles.toast}>
+      <View accessible role="alert" style={styles.toast}>
         <Icon name={icon} size={20} color={tones[tone].fill} />
         <Text variant="value" color="onMedia" style={styles.message}>
           {message}
         </Text>
-      </Pressable>
+      </View>
     </Animated.View>
   );
 };
 
 const useStyles = createStyles(({colors, radii, shadow, spacing}) => ({
-  // The side margins keep the header's buttons reachable.
+  // Presses pass through, so the header's buttons keep working.
   container: {
     position: 'absolute',
-    left: 52,
-    right: 52,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: 'none',
   },
   toast: {
     ...shadow,
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

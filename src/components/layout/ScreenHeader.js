@@ -33,7 +33,7 @@ const ScreenHeader = ({title, subtitle, variant = 'stack', children}) => {
           <Text
             role="heading"
             variant={isTab ? 'title' : 'heading'}
-            numberOfLines={isTab ? 2 : 1}>
+            numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -6,15 +6,17 @@ import {createStyles, useTheme} from '@theme/index';
 
 const PIN_PATH = 'M18 41L6.7 29.3a16 16 0 1 1 22.6 0z';
 
+const PLAIN_APPEARANCE = {tone: 'info', icon: 'circle-medium'};
+
 /**
- * A marker whose tip is at the bottom center.
+ * A marker whose tip is at the bottom center. Without `status` it marks an address.
  *
- * @param {{status: keyof typeof JOB_STATUS_APPEARANCES, label?: string, isSelected?: boolean}} props `label` is the accessible name.
+ * @param {{status?: keyof typeof JOB_STATUS_APPEARANCES, label?: string, isSelected?: boolean}} props `label` is the accessible name.
  */
 const JobPin = ({status, label, isSelected}) => {
   const styles = useStyles();
   const {colors, tones} = useTheme();
-  const {tone, icon} = JOB_STATUS_APPEARANCES[status];
+  const {tone, icon} = JOB_STATUS_APPEARANCES[status] ?? PLAIN_APPEARANCE;
   const width = isSelected ? 46 : 36;
 
   return (

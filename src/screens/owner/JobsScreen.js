@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useGetCustomersInfiniteQuery} from '@api/customers';
-import {useGetJobStatisticsQuery} from '@api/jobs';
+import {isNetworkError} from '@api/errors';
+import {jobsApi, useGetJobStatisticsQuery} from '@api/jobs';
 import {useGetReviewCountQuery} from '@api/reviews';
 import {useGetStaffQuery} from '@api/staff';
 import FloatingButton from '@components/buttons/FloatingButton';
@@ -52,6 +53,13 @@ const JobsScreen = ({navigation}) => {
   const hasStatistics =
     hasTabs && view === 'today' && !isFiltered && !isFirstJob;
   const listFilter = {...filter, q, view: hasTabs ? view : undefined};
+  const {currentData, error} =
+    jobsApi.endpoints.getJobs.useInfiniteQueryState(listFilter);
+  // The floating button would cover these notices. It stays offline, where a job can still be created.
+  const isNoticeShown = currentData
+    ? (isFiltered || isSearching) && currentData.pages[0].items.length === 0
+    : Boolean(error) && !isNetworkError(error);
+
   const openEditor = () => navigation.navigate('JobEditor');
 
   const renderEmptyState = () => {
@@ -152,7 +160,7 @@ const JobsScreen = ({navigation}) => {
         }
         hasFloatingButton
       />
-      {!isFirstJob && (
+      {!isFirstJob && !isNoticeShown && (
         <FloatingButton label={t('newJob')} onPress={openEditor} />
       )}
       <FilterSheet

@@ -171,3 +171,13 @@ test('lists a job created offline as pending, beside the cached jobs', async () 
   );
   expect(screen.getByText('Oven clean')).toBeOnTheScreen();
 });
+
+test('hides the floating button while the list shows a server error', async () => {
+  const environment = createTestEnvironment({jobs: JOBS});
+  environment.server.failRoute('GET /jobs');
+  await renderScreen(JobsScreen, environment);
+
+  await screen.findByText("Couldn't load this");
+
+  expect(screen.queryByRole('button', {name: 'New job'})).toBeNull();
+});

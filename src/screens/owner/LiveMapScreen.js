@@ -27,6 +27,7 @@ import PinSheet from './liveMap/PinSheet';
 /** Keeps the map current on a network that blocks WebSockets, and past midnight. */
 const POLLING_INTERVAL_MS = 60_000;
 const COLLAPSED_SHEET_FRACTION = 0.3;
+const PIN_SHEET_FRACTION = 0.52;
 const EMPTY_MAP = {staff: [], jobs: []};
 
 const findSelection = ({staff, jobs}, id) => {
@@ -39,7 +40,7 @@ const LiveMapScreen = ({navigation}) => {
   const {t} = useTranslation('map');
   const {MapView} = useServices();
   const {top} = useSafeAreaInsets();
-  const sheetHeight = useSafeAreaFrame().height * COLLAPSED_SHEET_FRACTION;
+  const frameHeight = useSafeAreaFrame().height;
   const isConnected = useIsConnected();
   const now = useNow(10_000);
   const query = useGetLiveMapQuery(undefined, {
@@ -51,6 +52,8 @@ const LiveMapScreen = ({navigation}) => {
   const [tiles, setTiles] = useState({hasFailed: false, attemptCount: 0});
   const liveMap = query.data ?? EMPTY_MAP;
   const selection = findSelection(liveMap, selectedId);
+  const sheetHeight =
+    frameHeight * (selection ? PIN_SHEET_FRACTION : COLLAPSED_SHEET_FRACTION);
 
   const clearSelection = useCallback(() => setSelectedId(null), []);
   const openSettings = () => navigation.navigate('Settings');
@@ -99,7 +102,7 @@ const LiveMapScreen = ({navigation}) => {
             selectedId={selectedId}
             focus={focus}
             insets={{top: top + CONTROLS_HEIGHT, bottom: sheetHeight}}
-            onSelect={setSelectedId}
+            onSelect={focusPin}
             onPress={clearSelection}
             onError={() =>
               !tiles.hasFailed && setTiles({...tiles, hasFailed: true})

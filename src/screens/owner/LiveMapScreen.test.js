@@ -105,6 +105,17 @@ test('frames a job that is chosen from the list', async () => {
   ]);
 });
 
+test('frames a pin that is pressed on the map', async () => {
+  const job = buildJob({siteLat: 45, siteLon: -122});
+  await renderMap({shifts: [buildLocatedShift(0)], jobs: [job]});
+
+  fireEvent(screen.getByTestId('map-view'), 'select', job.id);
+
+  expect(screen.getByTestId('map-view').props.fitPositions).toMatchObject([
+    {lat: 45, lon: -122},
+  ]);
+});
+
 test('draws 350 jobs as dots, and the selected one as a marker', async () => {
   const jobs = Array.from({length: 350}, () => buildJob());
   await renderMap({jobs});

@@ -63,6 +63,8 @@ const TeamHoursScreen = ({navigation}) => {
                 message={t('team.autoClosedWarning', {
                   count: hours.autoClosedCount,
                 })}
+                actionLabel={t('team.review')}
+                onAction={() => navigation.navigate('Review')}
               />
             )}
           </>

@@ -93,3 +93,13 @@ test('says when there are no staff', async () => {
 
   expect(screen.getByText('No staff yet')).toBeOnTheScreen();
 });
+
+test('opens the review list for a shift that was closed automatically', async () => {
+  const {getCurrentRoute} = await renderHours({
+    shifts: [buildClosedShift({flags: ['auto_closed']})],
+  });
+
+  fireEvent.press(screen.getByRole('button', {name: 'Review'}));
+
+  expect(getCurrentRoute().name).toBe('Review');
+});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
 import IconButton from '@components/buttons/IconButton';
@@ -27,6 +27,7 @@ const MediaItemScreen = ({navigation, route}) => {
   const [mediaId, setMediaId] = useState(route.params.mediaId);
   const {checkIntegrity, isChecking, isCheckUnavailable} =
     useIntegrityCheck(mediaId);
+  const scrollRef = useRef(null);
   const item = items?.find(({id}) => id === mediaId);
 
   if (!item && (!items || error || isAwaited(mediaId))) {
@@ -61,6 +62,12 @@ const MediaItemScreen = ({navigation, route}) => {
   const hasStampFailed =
     item.processingState === 'failed' && item.integrityStatus === 'verified';
 
+  // The result appears below the picture, which can be scrolled out of view.
+  const handleCheck = () => {
+    scrollRef.current.scrollTo({y: 0});
+    checkIntegrity();
+  };
+
   return (
     <Screen variant="detail">
       <ScreenHeader
@@ -78,7 +85,7 @@ const MediaItemScreen = ({navigation, route}) => {
         )}
       </ScreenHeader>
       <OfflineBanner />
-      <ScrollContent onRefresh={refetch}>
+      <ScrollContent ref={scrollRef} onRefresh={refetch}>
         <MediaPager
           items={items}
           index={items.indexOf(item)}
@@ -110,7 +117,7 @@ const MediaItemScreen = ({navigation, route}) => {
             icon="refresh"
             label={t('integrity.check')}
             isBusy={isChecking}
-            onPress={checkIntegrity}
+            onPress={handleCheck}
           />
         </Footer>
       )}

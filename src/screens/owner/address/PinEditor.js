@@ -15,7 +15,7 @@ import {useCurrentPosition} from './useCurrentPosition';
 const PIN_MARKER = {
   id: 'site',
   anchor: 'bottom',
-  element: <JobPin status="assigned" />,
+  element: <JobPin />,
 };
 
 const PinMap = ({position, center, onPress}) => {

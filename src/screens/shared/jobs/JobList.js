@@ -44,6 +44,7 @@ const JobList = ({filter, onRefresh, ...props}) => {
       job={job}
       variant={role}
       isPending={job.isPending}
+      hasPhotos={['in_progress', 'completed'].includes(job.status)}
       onPress={() =>
         navigation.navigate(isOwner ? 'JobDetail' : 'JobRun', {jobId: job.id})
       }

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {getErrorMessage} from '@api/errorMessages';
 import {useCheckMediaIntegrityMutation} from '@api/media';
 import {useToast} from '@providers/ToastProvider';
 
@@ -13,15 +12,11 @@ export const useIntegrityCheck = mediaId => {
   const [sendCheck, request] = useCheckMediaIntegrityMutation();
   const isCurrentItem = request.originalArgs === mediaId;
 
-  // The result card can be scrolled out of view, so a toast reports each outcome.
+  // A pass changes only the card's time, so it gets a toast.
   const checkIntegrity = async () => {
-    const {data, error} = await sendCheck(mediaId);
-    if (error) {
-      toast.showError(getErrorMessage(error));
-    } else if (data.integrityStatus === 'failed') {
-      toast.showError(t('integrity.results.failed'));
-    } else {
-      toast.showSuccess(t('integrity.results.verified'));
+    const {data} = await sendCheck(mediaId);
+    if (data?.integrityStatus === 'verified') {
+      toast.showSuccess(t('integrity.passed'));
     }
   };
 

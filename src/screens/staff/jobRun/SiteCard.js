@@ -7,6 +7,9 @@ import Card from '@components/layout/Card';
 import {isJobOpen} from '@domain/jobRun';
 import {useOpenUrl} from '@hooks/useOpenUrl';
 
+/** A longer title can exceed the header's two lines. */
+const MAX_HEADER_TITLE_LENGTH = 32;
+
 /** Uses the pin, because a typed address may be missing from the maps app. */
 const buildDirectionsUrl = ({siteLat, siteLon}) => {
   const destination = `${siteLat},${siteLon}`;
@@ -22,6 +25,9 @@ const SiteCard = ({job}) => {
 
   return (
     <Card>
+      {job.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <Text variant="heading">{job.title}</Text>
+      )}
       <View>
         <Text variant="subheading">{job.customerName}</Text>
         <Text color="textSecondary">{job.siteAddress}</Text>
