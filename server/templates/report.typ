@@ -65,7 +65,7 @@
   if picture == none {
     align(center + horizon, caption(item.placeholder))
   } else {
-    image(picture.data, format: "jpg", width: 100%, height: 100%, fit: "contain", alt: item.label)
+    image(picture.data, format: "pdf", width: 100%, height: 100%, fit: "contain", alt: item.label)
   }
   if item.video_tag != none {
     let tag = caption(fill: white, box(polygon(fill: white, (0pt, 0pt), (5pt, 3pt), (0pt, 6pt))) + h(4pt) + item.video_tag)

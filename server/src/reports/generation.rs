@@ -15,7 +15,7 @@ use tokio::sync::{Semaphore, SemaphorePermit};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::images::{MAX_FULL_SIZE_COUNT, load_thumbnails};
+use super::images::load_thumbnails;
 use super::pdf::{ReportContent, render_pdf};
 use super::record::{ReportRecord, calculate_media_fingerprint, format_verification_url};
 use super::summary::{count_deleted_media, load_job_summary};
@@ -35,11 +35,8 @@ const GENERATION_LIMIT: AttemptLimit = AttemptLimit {
     window: TimeDelta::hours(1),
 };
 const LINK_TOKEN_BYTES: usize = 16;
-/// Allows two small renders at once. Each holds a database connection.
-const MIN_PERMIT_COUNT: usize = MAX_FULL_SIZE_COUNT / 2;
-
-/// One permit for each image that a render holds decoded, which bounds this instance's memory.
-static IMAGE_PERMITS: Semaphore = Semaphore::const_new(MAX_FULL_SIZE_COUNT);
+/// Each render holds its thumbnails, a core and a database connection.
+static RENDER_PERMITS: Semaphore = Semaphore::const_new(2);
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -83,9 +80,10 @@ async fn issue_report(
     media: &[MediaRecord],
 ) -> Result<(ReportRecord, Duration)> {
     let (job_id, language) = (request.job_id, request.language.unwrap_or_default());
-    let permit_count = media.len().clamp(MIN_PERMIT_COUNT, MAX_FULL_SIZE_COUNT);
-    let permit = IMAGE_PERMITS.acquire_many(permit_count as u32).await;
-    let permit = permit.map_err(anyhow::Error::from)?;
+    let permit = RENDER_PERMITS
+        .acquire()
+        .await
+        .map_err(anyhow::Error::from)?;
     let (thumbnails, logo_png) =
         tokio::try_join!(load_thumbnails(state, media), load_logo(state, caller))?;
 

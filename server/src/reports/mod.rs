@@ -3,6 +3,7 @@
 mod email;
 mod generation;
 mod images;
+mod jpeg_page;
 mod pdf;
 pub mod record;
 pub mod summary;

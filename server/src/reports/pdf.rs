@@ -10,7 +10,8 @@ use typst_layout::PagedDocument;
 use typst_pdf::PdfOptions;
 use uuid::Uuid;
 
-use super::images::{Thumbnails, fit_thumbnails, map_in_parallel};
+use super::images::{Thumbnails, fit_thumbnails};
+use super::jpeg_page::create_jpeg_page;
 use super::text::Language;
 use super::view::ProofView;
 use crate::typesetting::{clear_cache, compile_document};
@@ -38,7 +39,7 @@ pub struct ReportContent {
     pub verification_url: String,
 }
 
-/// This holds every core for a moment and one for longer, so call it from `spawn_blocking`.
+/// This holds a core, and every core while it downscales, so call it from `spawn_blocking`.
 pub fn render_pdf(content: ReportContent) -> Result<Vec<u8>> {
     let result = typst_pdf::pdf(&lay_out_report(content)?, &PdfOptions::default());
     clear_cache();
@@ -59,7 +60,9 @@ fn lay_out_report(content: ReportContent) -> anyhow::Result<PagedDocument> {
         content.thumbnails,
         MAX_PDF_BYTES.saturating_sub(overhead_bytes),
     );
-    let images = map_in_parallel(&jpegs, |jpeg| prepare_image(jpeg, ExchangeFormat::Jpg));
+    let images = jpegs
+        .iter()
+        .map(|jpeg| jpeg.as_deref().and_then(prepare_photo).into_value());
     let media_ids = content.media_ids.iter().map(|id| id.to_string().into());
     let qr_code = QrCode::new(&content.verification_url)?
         .render::<svg::Color>()
@@ -71,7 +74,7 @@ fn lay_out_report(content: ReportContent) -> anyhow::Result<PagedDocument> {
         "language" => content.language.get_code(),
         "paper" => if is_letter { "us-letter" } else { "a4" },
         "images" => media_ids.zip(images).collect::<Dict>(),
-        "logo" => prepare_image(&content.logo_png, ExchangeFormat::Png),
+        "logo" => content.logo_png.and_then(prepare_logo),
         "seal" => Bytes::from_string(SEAL),
         "qr_code" => Bytes::from_string(qr_code),
         "verification_url" => content.verification_url,
@@ -79,18 +82,16 @@ fn lay_out_report(content: ReportContent) -> anyhow::Result<PagedDocument> {
     compile_document(TEMPLATE, inputs)
 }
 
-/// Returns `none` for an image that cannot be decoded, which would otherwise fail the whole report.
-///
-/// typst memoizes this call, so its single-threaded layout finds the image already decoded.
-fn prepare_image(bytes: &Option<bytes::Bytes>, format: ExchangeFormat) -> Value {
-    let decode = |bytes: &bytes::Bytes| {
-        let image = RasterImage::plain(Bytes::new(bytes.clone()), format).ok()?;
-        Some(dict! {
-            "data" => image.data().clone(),
-            "ratio" => f64::from(image.height()) / f64::from(image.width()),
-        })
-    };
-    bytes.as_ref().and_then(decode).into_value()
+/// An unreadable photo is left out, because it would otherwise fail the whole report.
+fn prepare_photo(jpeg: &[u8]) -> Option<Dict> {
+    let page = create_jpeg_page(jpeg).ok()?;
+    Some(dict! { "data" => Bytes::new(page.pdf), "ratio" => page.aspect_ratio })
+}
+
+fn prepare_logo(png: bytes::Bytes) -> Option<Dict> {
+    let image = RasterImage::plain(Bytes::new(png), ExchangeFormat::Png).ok()?;
+    let aspect_ratio = f64::from(image.height()) / f64::from(image.width());
+    Some(dict! { "data" => image.data().clone(), "ratio" => aspect_ratio })
 }
 
 fn convert_to_value(data: &impl Serialize) -> serde_json::Result<Value> {

@@ -3,7 +3,7 @@
 use std::collections::HashMap;
 use std::sync::LazyLock;
 
-use chrono::{DateTime, Datelike, TimeDelta, Utc};
+use chrono::{DateTime, Datelike, Utc};
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -98,8 +98,8 @@ impl Language {
 }
 
 /// `45 min` or `2 h 05 min`, as the app writes it.
-pub fn format_duration(duration: TimeDelta) -> String {
-    match duration.num_minutes().max(0) {
+pub fn format_duration(minute_count: i64) -> String {
+    match minute_count.max(0) {
         minutes @ ..60 => format!("{minutes} min"),
         minutes => format!("{} h {:02} min", minutes / 60, minutes % 60),
     }
@@ -162,7 +162,7 @@ mod tests {
 
     #[test]
     fn format_duration_pads_minutes_after_hours() {
-        let texts = [59, 125].map(|minutes| format_duration(TimeDelta::minutes(minutes)));
+        let texts = [59, 125].map(format_duration);
 
         assert_eq!(texts, ["59 min", "2 h 05 min"]);
     }

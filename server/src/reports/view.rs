@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::summary::JobSummary;
 use super::text::{Language, format_duration, isolate_direction};
 use crate::media::{IntegrityStatus, MediaKind, MediaPhase, MediaRecord, ProcessingState};
+use crate::shifts::count_minutes;
 
 const SEPARATOR: &str = " · ";
 
@@ -95,7 +96,7 @@ impl ProofSource<'_> {
             assignee_name: isolate_direction(&summary.assignee_name),
             started_at: self.format_time(summary.started_at),
             completed_at: self.format_time(summary.completed_at),
-            duration: format_duration(summary.completed_at - summary.started_at),
+            duration: format_duration(count_minutes(summary.started_at, summary.completed_at)),
             time_zone: language.format_text("time_zone", &[("zone", &zone)]),
             completion_note: summary.completion_note.as_deref().map(isolate_direction),
             failed_count,

@@ -13,7 +13,7 @@ mod pings;
 mod records;
 mod route;
 
-pub use calendar::find_day_start;
+pub use calendar::{count_minutes, find_day_start};
 pub use closing::{close_expired_shifts, end_open_shift};
 pub use pings::LocationPing;
 pub use records::is_on_shift;
