@@ -1,3 +1,5 @@
+import {waitForCommits} from './persistence';
+
 /**
  * The simulated phone's controls, exposed as `window.fieldsealPreview` to the
  * control panel and to end-to-end tests.
@@ -24,6 +26,7 @@ export const createControls = ({services, settings}) => {
       }
     },
     setActive: appLifecycle.setActive,
+    waitForCommits,
     setPickedImage: documentPicker.setImage,
     readUri: files.readUri,
     getActivity: () => ({

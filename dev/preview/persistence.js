@@ -1,5 +1,14 @@
 const STORE_NAME = 'entries';
 
+let pendingCommitCount = 0;
+
+/** Resolves once no change is being committed. A reload would abort such a change. */
+export const waitForCommits = async () => {
+  do {
+    await new Promise(resolve => setTimeout(resolve));
+  } while (pendingCommitCount > 0);
+};
+
 /** JSON values under `<deviceName>:<key>`, where tests can preset them. */
 export const createLocalStorageMap = deviceName => ({
   get: key => JSON.parse(localStorage.getItem(`${deviceName}:${key}`)),
@@ -31,10 +40,13 @@ export const openPersistentMap = async databaseName => {
 
   const commitChange = applyChange =>
     new Promise((resolve, reject) => {
+      pendingCommitCount += 1;
       const transaction = database.transaction(STORE_NAME, 'readwrite');
       transaction.oncomplete = resolve;
       transaction.onabort = () => reject(transaction.error);
       applyChange(transaction.objectStore(STORE_NAME));
+    }).finally(() => {
+      pendingCommitCount -= 1;
     });
 
   const map = new Map(records.map(({key, value}) => [key, value]));

@@ -39,6 +39,7 @@ const createDevice = (page, allowHttpStatus) => {
     /** Goes through the background, where the app saves its state without the usual delay. */
     restartApp: async () => {
       await device.setActive(false);
+      await callControl('waitForCommits');
       await page.reload();
     },
     /** @param {{name: string, type: string, bytes: Uint8Array}} image */
