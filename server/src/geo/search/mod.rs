@@ -91,7 +91,7 @@ impl Search<'_> {
     }
 }
 
-/// Where the business works: the site of its latest job, or else the position of a customer.
+/// Where the business works: the site of an open job, of the last closed one, or of a customer.
 async fn find_business_position(
     connection: &mut PgConnection,
     business_id: Uuid,
@@ -100,7 +100,7 @@ async fn find_business_position(
         Position,
         r#"SELECT lat AS "lat!", lon AS "lon!" FROM (
                (SELECT site_lat AS lat, site_lon AS lon FROM jobs
-                WHERE business_id = $1 ORDER BY scheduled_at DESC LIMIT 1)
+                WHERE business_id = $1 ORDER BY closed_at DESC LIMIT 1)
                UNION ALL
                (SELECT lat, lon FROM customers WHERE business_id = $1 AND lat IS NOT NULL LIMIT 1)
            ) AS positions LIMIT 1"#,
