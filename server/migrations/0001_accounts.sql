@@ -47,6 +47,13 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_user_idx ON sessions (user_id);
 
+-- Lets a frequent request authorize itself within its one statement.
+CREATE VIEW active_sessions AS
+SELECT sessions.id, sessions.user_id, businesses.country
+FROM sessions
+JOIN users ON users.id = sessions.user_id AND users.active
+JOIN businesses ON businesses.id = users.business_id AND businesses.deleted_at IS NULL;
+
 -- One code per user and purpose; a new request replaces it.
 CREATE TABLE email_codes (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

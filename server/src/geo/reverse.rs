@@ -1,6 +1,7 @@
 //! The nearest address to a position.
 
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use super::label::format_address;
 use crate::Result;
@@ -15,6 +16,8 @@ pub struct NearestAddress {
     postcode: String,
     lat: f64,
     lon: f64,
+    /// The country of the session's business; `None` unless the session is active.
+    pub session_country: Option<String>,
 }
 
 impl NearestAddress {
@@ -35,7 +38,7 @@ pub async fn find_nearest_address(
     position: Position,
     country: &str,
 ) -> Result<Option<String>> {
-    Ok(fetch_nearest_address(pool, position)
+    Ok(fetch_nearest_address(pool, position, None)
         .await?
         .map(|address| address.format(country)))
 }
@@ -43,6 +46,7 @@ pub async fn find_nearest_address(
 pub async fn fetch_nearest_address(
     pool: &PgPool,
     position: Position,
+    session_id: Option<Uuid>,
 ) -> Result<Option<NearestAddress>> {
     // The box encloses the circle. A degree of longitude is shortest at its poleward edge.
     let lat_radius = (MAX_DISTANCE_M / EARTH_RADIUS_M).to_degrees();
@@ -59,6 +63,7 @@ pub async fn fetch_nearest_address(
         wrapped_lon,
         lat_radius,
         lon_radius,
+        session_id,
     )
     .fetch_optional(pool)
     .await?;

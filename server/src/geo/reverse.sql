@@ -1,5 +1,7 @@
--- $1 lat, $2 lon, $3 lon one turn away, $4 and $5 half the box's height and width in degrees.
-SELECT nearest.house_number, streets.name AS street, streets.city, streets.postcode, nearest.lat, nearest.lon
+-- $1 lat, $2 lon, $3 lon one turn away, $4 and $5 half the box's height and width in degrees,
+-- $6 the caller's session or NULL.
+SELECT nearest.house_number, streets.name AS street, streets.city, streets.postcode, nearest.lat, nearest.lon,
+       (SELECT country FROM active_sessions WHERE id = $6) AS session_country
 FROM (
     SELECT street_id, house_number, lat, lon
     FROM addresses

@@ -74,13 +74,13 @@ async fn look_up_address(
     validator.check_position("lat", "lon", position);
     validator.finish()?;
 
-    // The session check takes as long as the lookup, and the data belongs to no business.
-    let (caller, address) = tokio::join!(
-        Caller::load(&state, session_id),
-        fetch_nearest_address(&state.pool, position)
-    );
-    let country = caller?.country;
+    let address = fetch_nearest_address(&state.pool, position, Some(session_id)).await?;
+    // A row with a country proves that the session is active, which saves a round trip.
+    let country = match address.as_ref().and_then(|row| row.session_country.clone()) {
+        Some(country) => country,
+        None => Caller::load(&state, session_id).await?.country,
+    };
     Ok(Json(ReverseResult {
-        address: address?.map(|address| address.format(&country)),
+        address: address.map(|address| address.format(&country)),
     }))
 }

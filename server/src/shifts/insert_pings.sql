@@ -4,11 +4,8 @@
 -- $8 the longest open shift and $9 the notification channel.
 WITH shift AS (
     SELECT shifts.id, shifts.business_id, shifts.user_id, shifts.started_at, shifts.ended_at
-    FROM sessions
-    JOIN users ON users.id = sessions.user_id AND users.active
-    JOIN businesses ON businesses.id = users.business_id AND businesses.deleted_at IS NULL
-    JOIN shifts ON shifts.user_id = users.id
-    WHERE sessions.id = $1 AND shifts.id = $2
+    FROM active_sessions JOIN shifts USING (user_id)
+    WHERE active_sessions.id = $1 AND shifts.id = $2
 ), inserted AS (
     INSERT INTO location_pings (shift_id, at, lat, lon, accuracy_m)
     SELECT shift.id, ping.at, ping.lat, ping.lon, ping.accuracy_m

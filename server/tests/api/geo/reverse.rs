@@ -52,3 +52,15 @@ async fn reverse_rejects_a_latitude_out_of_range(pool: PgPool) {
         .await
         .assert_field_error("lat", "out_of_range");
 }
+
+#[sqlx::test]
+async fn reverse_refuses_a_deactivated_user_when_an_address_is_near(pool: PgPool) {
+    let Team { app, staff, .. } = create_team(pool.clone()).await;
+    import_rows(&app, &["10,50,1,Mill Road,,"]).await;
+    let deactivation = sqlx::query("UPDATE users SET active = false WHERE id = $1");
+    deactivation.bind(staff.id).execute(&pool).await.unwrap();
+
+    let response = staff.get("/geo/reverse?lat=50&lon=10").await;
+
+    response.assert_problem(401, "account_deactivated");
+}
