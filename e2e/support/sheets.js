@@ -1,5 +1,11 @@
-const pressSheetButton = (page, title, name) =>
-  page.getByRole('dialog', {name: title}).getByRole('button', {name}).click();
+const {expect} = require('@playwright/test');
+
+/** Resolves once the sheet has closed, because its buttons stay in the page while it slides out. */
+const pressSheetButton = async (page, title, name) => {
+  const sheet = page.getByRole('dialog', {name: title, exact: true});
+  await sheet.getByRole('button', {name}).click();
+  await expect(sheet).toBeHidden();
+};
 
 /** Opens the select field `label` and chooses the option `name`. */
 const chooseOption = async (page, label, name) => {
